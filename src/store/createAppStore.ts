@@ -1,0 +1,25 @@
+import { createStore } from 'zustand';
+import { createInitialData } from '../domain/appData';
+import type { KeyValueStorage } from '../services/types';
+import { createBudgetSlice } from './budgetSlice';
+import { createCalendarSlice } from './calendarSlice';
+import { createExpensesSlice } from './expensesSlice';
+import { createImportSlice } from './importSlice';
+import { createNotesSlice } from './notesSlice';
+import { createSettingsSlice } from './settingsSlice';
+import { createStorageSlice } from './storageSlice';
+import type { AppStore, StoreState } from './types';
+
+/** Creates a store that holds the data of a first launch until `hydrate` is called. */
+export function createAppStore(storage: KeyValueStorage): AppStore {
+  return createStore<StoreState>((_setState, _getState, store) => ({
+    ...createInitialData(),
+    ...createBudgetSlice(store),
+    ...createCalendarSlice(store),
+    ...createExpensesSlice(store),
+    ...createImportSlice(store),
+    ...createNotesSlice(store),
+    ...createSettingsSlice(store),
+    ...createStorageSlice(store, storage),
+  }));
+}

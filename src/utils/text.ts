@@ -1,0 +1,31 @@
+const nameCollator = new Intl.Collator(undefined, { numeric: true });
+
+/** Orders names as a person expects: by the device locale, with numbers by value. */
+export function compareNames(left: string, right: string): number {
+  return nameCollator.compare(left, right);
+}
+
+/** Orders by UTF-16 code unit, which sorts ISO dates and timestamps chronologically. */
+export function compareStrings(left: string, right: string): number {
+  return left < right ? -1 : Number(left > right);
+}
+
+export function isSameName(left: string, right: string): boolean {
+  return left.normalize().toLowerCase() === right.normalize().toLowerCase();
+}
+
+/** Returns whether `text` has at most `maxLength` code points, so an emoji counts as one. */
+export function isWithinLength(text: string, maxLength: number): boolean {
+  return text.length <= maxLength || Array.from(text).length <= maxLength;
+}
+
+const countFormat = new Intl.NumberFormat('en-US');
+
+/** Formats a count with its English noun: "1 note", "1,200 notes". */
+export function formatCount(
+  count: number,
+  singular: string,
+  plural = `${singular}s`,
+): string {
+  return `${countFormat.format(count)} ${count === 1 ? singular : plural}`;
+}
