@@ -1,0 +1,7 @@
+/** What the preview and the Playwright suites share through `window`. */
+interface Window {
+  /** An `AppData` as JSON. If set before the page loads, it replaces the fixture. */
+  previewDataJson?: string;
+  /** The number of `setMany` and `removeMany` calls in progress. */
+  pendingWriteCount?: number;
+}

@@ -1,0 +1,32 @@
+import type { AppServices } from '../../src/services/types';
+import type { PreviewOptions } from '../previewOptions';
+import BrowserDatePicker from './BrowserDatePicker';
+import { createFileServices } from './files';
+import { createPreviewStorage } from './storage';
+import { createViewCapture } from './viewCapture';
+
+const VIBRATION_DURATION_MS = 10;
+
+/** Returns browser stand-ins for the phone's services. */
+export async function createBrowserServices(
+  options: PreviewOptions,
+): Promise<AppServices> {
+  const fileServices = createFileServices();
+  return {
+    ...fileServices,
+    storage: await createPreviewStorage(options),
+    clipboard: { setText: text => navigator.clipboard.writeText(text) },
+    haptics: {
+      triggerLightImpact: () => {
+        // Safari and Firefox have no Vibration API.
+        if ('vibrate' in navigator) {
+          navigator.vibrate(VIBRATION_DURATION_MS);
+        }
+      },
+    },
+    viewCapture: createViewCapture(fileServices.fileSystem),
+    DatePicker: BrowserDatePicker,
+    locale: options.locale ?? navigator.language,
+    getFontScale: () => options.fontScale ?? 1,
+  };
+}

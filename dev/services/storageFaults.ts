@@ -1,0 +1,24 @@
+import type { KeyValueStorage } from '../../src/services/types';
+import { getCollectionPrefix } from '../../src/storage/keys';
+import type { StorageFault } from '../previewOptions';
+
+const CORRUPT_NOTE_KEY = `${getCollectionPrefix(1, 'notes')}corrupt`;
+
+/** Returns `storage` with `fault` applied to it. */
+export async function injectFault(
+  storage: KeyValueStorage,
+  fault: StorageFault,
+): Promise<KeyValueStorage> {
+  const rejectCall = () => Promise.reject(new Error(`Injected ${fault}`));
+  switch (fault) {
+    case 'read-failure':
+      return { ...storage, getMany: rejectCall };
+    case 'write-failure':
+      return { ...storage, setMany: rejectCall, removeMany: rejectCall };
+    case 'loading':
+      return { ...storage, getAllKeys: () => new Promise(() => {}) };
+    case 'corrupt-record':
+      await storage.setMany({ [CORRUPT_NOTE_KEY]: '{"id":' });
+      return storage;
+  }
+}
