@@ -1,0 +1,46 @@
+import { buildNativeError, nativeStorage } from './nativeModules';
+import { storage } from '../../../src/services/device/storage';
+
+it('lists the keys of the ringleaf database', async () => {
+  nativeStorage.getKeys.mockResolvedValueOnce(['1/commit']);
+
+  expect(await storage.getAllKeys()).toEqual(['1/commit']);
+  expect(nativeStorage.getKeys).toHaveBeenCalledWith('ringleaf');
+});
+
+it('maps an absent key to null', async () => {
+  nativeStorage.getValues.mockResolvedValueOnce([
+    { key: 'a', value: '1' },
+    { key: 'b', value: null },
+  ]);
+
+  expect(await storage.getMany(['a', 'b'])).toEqual({ a: '1', b: null });
+});
+
+it('writes all entries in one native call', async () => {
+  await storage.setMany({ a: '1', b: '2' });
+
+  expect(nativeStorage.setValues.mock.calls).toEqual([
+    [
+      'ringleaf',
+      [
+        { key: 'a', value: '1' },
+        { key: 'b', value: '2' },
+      ],
+    ],
+  ]);
+});
+
+it('removes keys', async () => {
+  await storage.removeMany(['a']);
+
+  expect(nativeStorage.removeValues).toHaveBeenCalledWith('ringleaf', ['a']);
+});
+
+it('rejects if the write fails', async () => {
+  nativeStorage.setValues.mockRejectedValueOnce(
+    buildNativeError('AsyncStorageError', 'database or disk is full'),
+  );
+
+  await expect(storage.setMany({ a: '1' })).rejects.toThrow('disk is full');
+});
