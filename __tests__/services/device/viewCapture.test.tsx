@@ -16,9 +16,7 @@ async function renderView() {
   const viewRef = createRef<HostInstance>();
   await render(<View ref={viewRef} collapsable={false} />);
   // The test renderer assigns no native view tags.
-  jest
-    .spyOn(ReactNative, 'findNodeHandle', 'get')
-    .mockReturnValue(() => VIEW_TAG);
+  jest.spyOn(ReactNative, 'findNodeHandle').mockReturnValue(VIEW_TAG);
   return viewRef;
 }
 

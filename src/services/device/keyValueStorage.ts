@@ -4,4 +4,5 @@ import type { KeyValueStorage } from '../types';
 /** Part of the database path: a different name opens an empty database. */
 const DATABASE_NAME = 'ringleaf';
 
-export const storage: KeyValueStorage = createAsyncStorage(DATABASE_NAME);
+export const keyValueStorage: KeyValueStorage =
+  createAsyncStorage(DATABASE_NAME);

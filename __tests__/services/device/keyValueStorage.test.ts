@@ -1,10 +1,10 @@
 import { buildNativeError, nativeStorage } from './nativeModules';
-import { storage } from '../../../src/services/device/storage';
+import { keyValueStorage } from '../../../src/services/device/keyValueStorage';
 
 it('lists the keys of the ringleaf database', async () => {
   nativeStorage.getKeys.mockResolvedValueOnce(['1/commit']);
 
-  expect(await storage.getAllKeys()).toEqual(['1/commit']);
+  expect(await keyValueStorage.getAllKeys()).toEqual(['1/commit']);
   expect(nativeStorage.getKeys).toHaveBeenCalledWith('ringleaf');
 });
 
@@ -14,11 +14,14 @@ it('maps an absent key to null', async () => {
     { key: 'b', value: null },
   ]);
 
-  expect(await storage.getMany(['a', 'b'])).toEqual({ a: '1', b: null });
+  expect(await keyValueStorage.getMany(['a', 'b'])).toEqual({
+    a: '1',
+    b: null,
+  });
 });
 
 it('writes all entries in one native call', async () => {
-  await storage.setMany({ a: '1', b: '2' });
+  await keyValueStorage.setMany({ a: '1', b: '2' });
 
   expect(nativeStorage.setValues.mock.calls).toEqual([
     [
@@ -32,7 +35,7 @@ it('writes all entries in one native call', async () => {
 });
 
 it('removes keys', async () => {
-  await storage.removeMany(['a']);
+  await keyValueStorage.removeMany(['a']);
 
   expect(nativeStorage.removeValues).toHaveBeenCalledWith('ringleaf', ['a']);
 });
@@ -42,5 +45,7 @@ it('rejects if the write fails', async () => {
     buildNativeError('AsyncStorageError', 'database or disk is full'),
   );
 
-  await expect(storage.setMany({ a: '1' })).rejects.toThrow('disk is full');
+  await expect(keyValueStorage.setMany({ a: '1' })).rejects.toThrow(
+    'disk is full',
+  );
 });
