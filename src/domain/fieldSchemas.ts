@@ -4,11 +4,16 @@ import { isIsoDate } from '../utils/dates';
 import { MAX_AMOUNT } from '../utils/money';
 import { formatCount, isWithinLength } from '../utils/text';
 
-const CANONICAL_TIMESTAMP = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
-const ISO_TIMESTAMP =
-  /^\d{4}-\d\d-\d\d(T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)?)?$/;
+const CANONICAL_TIMESTAMP =
+  /^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
+/** Keeps every record far below the largest value that the phone's storage can read. */
+export const MAX_IDENTIFIER_LENGTH = 1000;
 
-export const idSchema = v.pipe(v.string(), v.nonEmpty());
+export const idSchema = v.pipe(
+  v.string(),
+  v.nonEmpty(),
+  v.maxLength(MAX_IDENTIFIER_LENGTH),
+);
 
 export function createTextSchema(maxLength: number) {
   return v.pipe(
@@ -43,16 +48,20 @@ export const isoDateSchema = v.pipe(
   v.check(isIsoDate, 'Enter a real date'),
 );
 
+/** Returns an empty string if `text` is not an ISO 8601 timestamp. */
+function toCanonicalTimestamp(text: string): string {
+  if (CANONICAL_TIMESTAMP.test(text)) {
+    return text;
+  }
+  const time = moment(text, moment.ISO_8601);
+  return time.isValid() ? time.toISOString() : '';
+}
+
 /** Any ISO 8601 timestamp, converted to UTC with milliseconds so that string order is time order. */
 export const timestampSchema = v.pipe(
   v.string(),
-  v.check(
-    text => ISO_TIMESTAMP.test(text) && isIsoDate(text.slice(0, 10)),
-    'Enter a real date and time',
-  ),
-  v.transform(text =>
-    CANONICAL_TIMESTAMP.test(text) ? text : moment(text).toISOString(),
-  ),
+  v.transform(toCanonicalTimestamp),
+  v.check(text => isIsoDate(text.slice(0, 10)), 'Enter a real date and time'),
 );
 
 /** Returns the message to show under a form field, or undefined if `value` is valid. */

@@ -14,10 +14,13 @@ import {
 import { noteCategorySchema, noteSchema } from './notes/schemas';
 import { SCHEMA_VERSION, settingsSchema } from './settings/schemas';
 
+export type RecordSchema<Name extends CollectionName> = v.GenericSchema<
+  unknown,
+  RecordTypes[Name]
+>;
+
 /** A collection has no schema in the versions that predate it. */
-export type RecordSchemas = {
-  [Name in CollectionName]?: v.GenericSchema<unknown, RecordTypes[Name]>;
-};
+type RecordSchemas = { [Name in CollectionName]?: RecordSchema<Name> };
 
 const VERSION_2_SCHEMAS: Required<RecordSchemas> = {
   noteCategories: noteCategorySchema,

@@ -1,0 +1,76 @@
+import { repairReferences } from '../repairReferences';
+import { SCHEMA_VERSION } from '../settings/schemas';
+import {
+  BACKUP_APP_ID,
+  BackupError,
+  MAX_BACKUP_BYTE_COUNT,
+  MAX_BACKUP_MEGABYTES,
+  type Backup,
+} from './format';
+import { FOREIGN_FILE_MESSAGE, validateBackup } from './validateBackup';
+
+interface BackupFileOptions {
+  /** Receives the fraction of the records that is validated. */
+  onProgress?: (fraction: number) => void;
+}
+
+function decodeText(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new BackupError(
+      "The file isn't UTF-8 text. Choose the .json file that Ringleaf exported, or save yours again as UTF-8.",
+    );
+  }
+}
+
+function parseJson(text: string): unknown {
+  if (!/\S/.test(text)) {
+    throw new BackupError('The file is empty.');
+  }
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new BackupError(
+      /^\s*\{/.test(text)
+        ? 'The file is incomplete or damaged.'
+        : FOREIGN_FILE_MESSAGE,
+    );
+  }
+}
+
+/** Reads the content of a backup file of any supported version. Throws `BackupError`. */
+export async function parseBackup(
+  bytes: Uint8Array,
+  { onProgress }: BackupFileOptions = {},
+): Promise<Backup> {
+  const value = parseJson(decodeText(bytes));
+  const { exportedAt, data } = await validateBackup(value, onProgress);
+  return { exportedAt, data: repairReferences(data) };
+}
+
+/** Returns the content of a backup file. Throws `BackupError` if restore would refuse it. */
+export async function serializeBackup(
+  { exportedAt, data }: Backup,
+  {
+    onProgress,
+    maxByteCount = MAX_BACKUP_BYTE_COUNT,
+  }: BackupFileOptions & { maxByteCount?: number } = {},
+): Promise<Uint8Array> {
+  const header = {
+    app: BACKUP_APP_ID,
+    schemaVersion: SCHEMA_VERSION,
+    exportedAt,
+  };
+  // Validation also omits every property of `data` that is not part of the format.
+  const backup = await validateBackup({ ...data, ...header }, onProgress);
+  const bytes = new TextEncoder().encode(
+    JSON.stringify({ ...header, ...backup.data }),
+  );
+  if (bytes.length > maxByteCount) {
+    throw new BackupError(
+      `Your data is over the ${MAX_BACKUP_MEGABYTES} MB that a backup can hold. Export your notes, delete the largest ones, then try again.`,
+    );
+  }
+  return bytes;
+}

@@ -1,0 +1,56 @@
+import type { GenericIssue } from 'valibot';
+
+const MAX_QUOTED_LENGTH = 40;
+
+/** The fields whose names do not read as nouns. */
+const FIELD_LABELS: Record<string, string> = {
+  createdAt: 'creation time',
+  updatedAt: 'edit time',
+  exportedAt: 'export time',
+  planned: 'planned amount',
+  actual: 'actual amount',
+  paid: 'paid state',
+  starred: 'star state',
+  payments: 'payment list',
+  generatedThrough: 'last repeat date',
+};
+
+/** Quotes the start of `value` on one line. */
+export function quoteValue(value: unknown): string {
+  const text = typeof value === 'string' ? value : JSON.stringify(value);
+  const characters = Array.from(text.slice(0, MAX_QUOTED_LENGTH * 2 + 1));
+  const start = characters.slice(0, MAX_QUOTED_LENGTH).join('');
+  const ellipsis = characters.length > MAX_QUOTED_LENGTH ? '…' : '';
+  return `“${start.replace(/\s+/g, ' ')}${ellipsis}”`;
+}
+
+/** Converts the path `payments.0.dueDate` to "due date". */
+function getFieldLabel({ path }: GenericIssue): string | undefined {
+  const fieldName = path
+    ?.map(({ key }) => key)
+    .filter(key => typeof key === 'string')
+    .pop();
+  return (
+    fieldName &&
+    (FIELD_LABELS[fieldName] ??
+      fieldName.replace(/[A-Z]/g, letter => ` ${letter.toLowerCase()}`))
+  );
+}
+
+/** Describes a validation `issue` of `subject` to the user: "Expense 3 has no amount." */
+export function describeIssue(subject: string, issue: GenericIssue): string {
+  const fieldLabel = getFieldLabel(issue);
+  if (fieldLabel === undefined) {
+    return `${subject} is damaged.`;
+  }
+  const value = issue.path?.[issue.path.length - 1]?.value;
+  if (value === undefined || value === null || value === '') {
+    return `${subject} has no ${fieldLabel}.`;
+  }
+  if (issue.type === 'number' && typeof value === 'string') {
+    return `${subject} has text where its ${fieldLabel} should be a number: ${quoteValue(value)}.`;
+  }
+  // The messages of `check` actions are written for users; the other ones are valibot's.
+  const advice = issue.type === 'check' ? ` ${issue.message}.` : '';
+  return `${subject} has an invalid ${fieldLabel}: ${quoteValue(value)}.${advice}`;
+}
