@@ -76,7 +76,20 @@ export default defineConfig(
     files: ['**/*.{ts,tsx,mts}'],
     extends: [tseslint.configs.recommendedTypeChecked],
     languageOptions: { parserOptions: { projectService: true } },
-    rules: { eqeqeq: 'error', curly: 'error' },
+    rules: {
+      eqeqeq: 'error',
+      curly: 'error',
+      // Libraries are typed through declaration merging.
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
+      '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_' },
+      ],
+    },
   },
   {
     files: ['App.tsx', '{src,dev}/**/*.{ts,tsx}'],

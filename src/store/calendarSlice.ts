@@ -3,7 +3,7 @@ import type { AppStore } from './types';
 
 export interface CalendarSlice {
   today: IsoDate;
-  /** Reads the clock again. Called at midnight and on returning to the foreground. */
+  /** Reads the clock again. Called periodically and on returning to the foreground. */
   refreshToday: () => void;
 }
 

@@ -1,0 +1,90 @@
+import type { LucideIcon } from 'lucide-react-native';
+import {
+  ActivityIndicator,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import styled, { useTheme } from 'styled-components/native';
+import type { ColorToken } from '../../theme/palettes';
+import { radius, sizes, spacing } from '../../theme/tokens';
+import AppIcon from '../display/AppIcon';
+import AppText from '../display/AppText';
+import Touchable from './Touchable';
+
+const VARIANTS = {
+  primary: { background: 'primary', content: 'onPrimary' },
+  tonal: { background: 'primaryContainer', content: 'onPrimaryContainer' },
+  neutral: { background: 'surfaceHigh', content: 'onSurface' },
+  text: { background: null, content: 'primary' },
+  danger: { background: 'surfaceHigh', content: 'error' },
+  dangerFilled: { background: 'error', content: 'onError' },
+} satisfies Record<
+  string,
+  { background: ColorToken | null; content: ColorToken }
+>;
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  icon?: LucideIcon;
+  isDisabled?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
+  /** Uses the minimum height, for a header or a row. */
+  isCompact?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export default function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isDisabled = false,
+  isBusy = false,
+  isCompact = false,
+  style,
+}: ButtonProps) {
+  const { colors } = useTheme();
+  const { background, content } = VARIANTS[variant];
+  return (
+    <Pill
+      label={label}
+      onPress={onPress}
+      disabled={isDisabled || isBusy}
+      aria-busy={isBusy}
+      style={style}
+      $background={background ? colors[background] : 'transparent'}
+      $isCompact={isCompact}
+    >
+      {isBusy && <ActivityIndicator aria-hidden color={colors[content]} />}
+      {icon && !isBusy && <AppIcon icon={icon} color={colors[content]} />}
+      <Label
+        variant={isCompact ? 'control' : 'itemTitle'}
+        font="semibold"
+        color={content}
+        align="center"
+      >
+        {label}
+      </Label>
+    </Pill>
+  );
+}
+
+const Pill = styled(Touchable)<{ $background: string; $isCompact: boolean }>`
+  flex-direction: row;
+  align-items: center;
+  justify-content: center;
+  gap: ${spacing.sm}px;
+  max-width: 100%;
+  min-height: ${({ $isCompact }) => ($isCompact ? sizes.touchTarget : sizes.button)}px;
+  padding: ${spacing.sm}px
+    ${({ $isCompact }) => ($isCompact ? spacing.lg : spacing.xxl)}px;
+  border-radius: ${radius.sheet}px;
+  background-color: ${({ $background }) => $background};
+`;
+
+const Label = styled(AppText)`
+  flex-shrink: 1;
+`;

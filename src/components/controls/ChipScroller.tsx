@@ -1,0 +1,24 @@
+import type { PropsWithChildren } from 'react';
+import styled from 'styled-components/native';
+import { PAGE_GUTTER, spacing } from '../../theme/tokens';
+
+const CONTENT_STYLE = { gap: spacing.sm, paddingHorizontal: PAGE_GUTTER };
+
+/** One row of chips that scrolls sideways from edge to edge. It adds the page gutter itself. */
+export default function ChipScroller({ children }: PropsWithChildren) {
+  return (
+    <Scroller
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={CONTENT_STYLE}
+    >
+      {children}
+    </Scroller>
+  );
+}
+
+const Scroller = styled.ScrollView`
+  flex-grow: 0;
+  flex-shrink: 0;
+`;

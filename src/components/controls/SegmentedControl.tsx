@@ -1,0 +1,90 @@
+import type { LucideIcon } from 'lucide-react-native';
+import styled, { useTheme } from 'styled-components/native';
+import { radius, sizes, spacing } from '../../theme/tokens';
+import { useLayout } from '../../theme/useLayout';
+import AppIcon from '../display/AppIcon';
+import AppText from '../display/AppText';
+import Touchable from './Touchable';
+
+/** The width of a label of about ten characters with its padding, at a font scale of 1. */
+const LABEL_WIDTH = 96;
+
+export interface Segment<Value> {
+  value: Value;
+  label: string;
+  /** Replaces the visible label; `label` remains the accessible name. */
+  icon?: LucideIcon;
+}
+
+interface SegmentedControlProps<Value> {
+  label: string;
+  segments: readonly Segment<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export default function SegmentedControl<Value extends string>({
+  label,
+  segments,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
+  const { colors } = useTheme();
+  const { contentWidth } = useLayout();
+  const maxScale = Math.max(1, contentWidth / segments.length / LABEL_WIDTH);
+  return (
+    <Track role="radiogroup" aria-label={label}>
+      {segments.map(segment => {
+        const isSelected = segment.value === value;
+        const contentToken = isSelected
+          ? 'onPrimaryContainer'
+          : 'onSurfaceVariant';
+        return (
+          <Target
+            key={segment.value}
+            role="radio"
+            label={segment.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(segment.value)}
+          >
+            <Thumb $isSelected={isSelected}>
+              {segment.icon ? (
+                <AppIcon icon={segment.icon} color={colors[contentToken]} />
+              ) : (
+                <AppText
+                  variant="control"
+                  color={contentToken}
+                  align="center"
+                  maxScale={maxScale}
+                >
+                  {segment.label}
+                </AppText>
+              )}
+            </Thumb>
+          </Target>
+        );
+      })}
+    </Track>
+  );
+}
+
+const Track = styled.View`
+  flex-direction: row;
+  border-radius: ${radius.sheet}px;
+  background-color: ${({ theme }) => theme.colors.surfaceHigh};
+`;
+
+const Target = styled(Touchable)`
+  flex-grow: 1;
+  flex-basis: ${sizes.touchTarget}px;
+  padding: ${spacing.xs}px;
+`;
+
+const Thumb = styled.View<{ $isSelected: boolean }>`
+  flex-grow: 1;
+  align-items: center;
+  justify-content: center;
+  border-radius: ${radius.sheet}px;
+  background-color: ${({ theme, $isSelected }) =>
+    $isSelected ? theme.colors.primaryContainer : 'transparent'};
+`;

@@ -1,0 +1,49 @@
+import type { Ref } from 'react';
+import {
+  TextInput,
+  type TextInputInstance,
+  type TextInputProps,
+} from 'react-native';
+import { useTheme } from 'styled-components/native';
+import {
+  getTextStyle,
+  type FontName,
+  type TextVariant,
+} from '../../theme/typography';
+
+export interface AppTextInputProps extends TextInputProps {
+  /** The accessible name. */
+  label: string;
+  variant?: TextVariant;
+  font?: FontName;
+  ref?: Ref<TextInputInstance>;
+}
+
+/** A borderless text input in the theme's type and colours. */
+export default function AppTextInput({
+  label,
+  variant = 'noteBody',
+  font,
+  style,
+  ...inputProps
+}: AppTextInputProps) {
+  const { colors, isDark } = useTheme();
+  const { lineHeight, ...textStyle } = getTextStyle(variant, font);
+  return (
+    <TextInput
+      aria-label={label}
+      placeholderTextColor={colors.onSurfaceVariant}
+      cursorColor={colors.primary}
+      selectionHandleColor={colors.primary}
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      {...inputProps}
+      style={[
+        textStyle,
+        // iOS misaligns a single-line input that has a line height.
+        inputProps.multiline && { lineHeight, textAlignVertical: 'top' },
+        { color: colors.onSurface, padding: 0 },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import styled from 'styled-components/native';
+import { useMoneyFormat } from '../../context/MoneyFormatContext';
+import { radius, spacing } from '../../theme/tokens';
+import { addToAmountInput } from '../../utils/amountInput';
+import { MINOR_UNITS_PER_UNIT } from '../../utils/money';
+import Touchable from '../controls/Touchable';
+import AppText from '../display/AppText';
+
+const INCREMENTS = [5, 10, 20, 50, 100];
+
+interface QuickAddChipsProps {
+  /** The text of the amount field that the chips add to. */
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export default function QuickAddChips({
+  value,
+  onChangeText,
+}: QuickAddChipsProps) {
+  const { decimalSeparator } = useMoneyFormat();
+  return (
+    <Row>
+      {INCREMENTS.map(increment => {
+        const label = `+${increment}`;
+        const sumText = addToAmountInput(
+          value,
+          increment * MINOR_UNITS_PER_UNIT,
+          decimalSeparator,
+        );
+        return (
+          <Key
+            key={increment}
+            label={label}
+            disabled={sumText === undefined}
+            onPress={() => onChangeText(sumText ?? value)}
+          >
+            <AppText font="semibold" color="onPrimaryContainer" isTabular>
+              {label}
+            </AppText>
+          </Key>
+        );
+      })}
+    </Row>
+  );
+}
+
+const Row = styled.View`
+  flex-direction: row;
+  flex-wrap: wrap;
+  gap: ${spacing.sm}px;
+`;
+
+const Key = styled(Touchable)`
+  flex-grow: 1;
+  align-items: center;
+  justify-content: center;
+  padding: ${spacing.xs}px;
+  border-radius: ${radius.field}px;
+  background-color: ${({ theme }) => theme.colors.primaryContainer};
+`;

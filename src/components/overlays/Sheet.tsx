@@ -1,0 +1,128 @@
+import {
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
+import styled, { useTheme } from 'styled-components/native';
+import {
+  opacities,
+  radius,
+  SCRIM_COLOR,
+  sizes,
+  spacing,
+} from '../../theme/tokens';
+import {
+  useCloseSheet,
+  useOverlays,
+  useOverlayStore,
+  useSheetEntry,
+} from './OverlayContext';
+import SheetBody from './SheetBody';
+import SheetHeader from './SheetHeader';
+import { useHardwareBack } from './useHardwareBack';
+
+// The Close button is the accessible way to leave a sheet.
+const BACKDROP_PROPS = { 'aria-hidden': true, focusable: false };
+
+interface SheetProps {
+  title: string;
+  /** Makes closing ask before it discards the changes. */
+  isDirty?: boolean;
+  /** Stays between the title and the scrolling content. */
+  header?: ReactNode;
+  /** Stays visible above the keyboard; usually `FormActions`. */
+  footer?: ReactNode;
+}
+
+/** A bottom sheet. Present the component that renders it with `openSheet`. */
+export default function Sheet({
+  title,
+  isDirty = false,
+  header,
+  footer,
+  children,
+}: PropsWithChildren<SheetProps>) {
+  const { colors } = useTheme();
+  const { id, isClosing } = useSheetEntry();
+  const { removeSheet } = useOverlayStore().getState();
+  const { showDialog } = useOverlays();
+  const closeSheet = useCloseSheet();
+  const actionSheetRef = useRef<ActionSheetRef>(null);
+
+  useEffect(() => {
+    if (isClosing) {
+      actionSheetRef.current?.hide();
+    } else {
+      actionSheetRef.current?.show();
+    }
+  }, [isClosing]);
+
+  async function closeAfterConfirmation() {
+    const isConfirmed = await showDialog({
+      title: 'Discard changes?',
+      message: "What you entered here hasn't been saved.",
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      closeSheet();
+    }
+  }
+
+  function requestClose() {
+    if (isDirty && !isClosing) {
+      void closeAfterConfirmation();
+    } else {
+      closeSheet();
+    }
+  }
+
+  useHardwareBack(requestClose);
+
+  return (
+    <ActionSheet
+      ref={actionSheetRef}
+      isModal={false}
+      closeOnPressBack={false}
+      closeOnTouchBackdrop={false}
+      onTouchBackdrop={requestClose}
+      onClose={() => removeSheet(id)}
+      overlayColor={SCRIM_COLOR}
+      defaultOverlayOpacity={opacities.scrim}
+      backdropProps={BACKDROP_PROPS}
+      disableElevation
+      containerStyle={{
+        maxWidth: sizes.maxSheetWidth,
+        borderTopLeftRadius: radius.sheet,
+        borderTopRightRadius: radius.sheet,
+        backgroundColor: colors.surfaceOpaque,
+      }}
+    >
+      <Panel
+        role="dialog"
+        aria-label={title}
+        onAccessibilityEscape={requestClose}
+        $isClosing={isClosing}
+      >
+        <SheetHeader title={title} onClose={requestClose} />
+        {header && <FixedArea>{header}</FixedArea>}
+        <SheetBody>{children}</SheetBody>
+        {footer && <FixedArea>{footer}</FixedArea>}
+      </Panel>
+    </ActionSheet>
+  );
+}
+
+// A closing sheet ignores touches, so that a second press of Save does nothing.
+const Panel = styled.View<{ $isClosing: boolean }>`
+  flex-shrink: 1;
+  pointer-events: ${({ $isClosing }) => ($isClosing ? 'none' : 'auto')};
+`;
+
+const FixedArea = styled.View`
+  gap: ${spacing.sm}px;
+  padding: ${spacing.xs}px ${spacing.xl}px ${spacing.md}px;
+`;

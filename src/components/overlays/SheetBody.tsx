@@ -1,0 +1,53 @@
+import { useRef, type PropsWithChildren } from 'react';
+import {
+  Keyboard,
+  TextInput,
+  type HostInstance,
+  type LayoutChangeEvent,
+  type ScrollViewInstance,
+} from 'react-native';
+import styled from 'styled-components/native';
+import { spacing } from '../../theme/tokens';
+
+/** The scrolling form of a sheet. It keeps the focused field visible when the keyboard shrinks it. */
+export default function SheetBody({ children }: PropsWithChildren) {
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
+  const contentRef = useRef<HostInstance>(null);
+
+  function revealFocusedInput(event: LayoutChangeEvent) {
+    const viewportHeight = event.nativeEvent.layout.height;
+    if (!Keyboard.isVisible() || !contentRef.current) {
+      return;
+    }
+    TextInput.State.currentlyFocusedInput()?.measureLayout(
+      contentRef.current,
+      (_x, inputTop, _width, inputHeight) => {
+        const centeredOffset = inputTop - (viewportHeight - inputHeight) / 2;
+        scrollViewRef.current?.scrollTo({ y: Math.max(0, centeredOffset) });
+      },
+    );
+  }
+
+  return (
+    <Scroller
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceVertical={false}
+      onLayout={revealFocusedInput}
+    >
+      <Content ref={contentRef} collapsable={false}>
+        {children}
+      </Content>
+    </Scroller>
+  );
+}
+
+const Scroller = styled.ScrollView`
+  flex-grow: 0;
+  flex-shrink: 1;
+`;
+
+const Content = styled.View`
+  gap: ${spacing.lg}px;
+  padding: ${spacing.xs}px ${spacing.xl}px ${spacing.lg}px;
+`;

@@ -1,0 +1,67 @@
+import X from 'lucide-react-native/icons/x';
+import {
+  Directions,
+  GestureDetector,
+  useFlingGesture,
+} from 'react-native-gesture-handler';
+import styled from 'styled-components/native';
+import { opacities, radius, spacing } from '../../theme/tokens';
+import IconButton from '../controls/IconButton';
+import AppText from '../display/AppText';
+
+const HANDLE_WIDTH = 36;
+const MAX_TITLE_SCALE = 1.3;
+
+interface SheetHeaderProps {
+  title: string;
+  onClose: () => void;
+}
+
+export default function SheetHeader({ title, onClose }: SheetHeaderProps) {
+  const flingDown = useFlingGesture({
+    direction: Directions.DOWN,
+    runOnJS: true,
+    onActivate: onClose,
+  });
+  return (
+    <GestureDetector gesture={flingDown}>
+      <Header collapsable={false}>
+        <Handle />
+        <TitleRow>
+          <Title
+            role="heading"
+            variant="section"
+            numberOfLines={2}
+            maxScale={MAX_TITLE_SCALE}
+          >
+            {title}
+          </Title>
+          <IconButton label="Close" icon={X} onPress={onClose} />
+        </TitleRow>
+      </Header>
+    </GestureDetector>
+  );
+}
+
+const Header = styled.View`
+  padding: ${spacing.sm}px ${spacing.sm}px ${spacing.xs}px ${spacing.xl}px;
+`;
+
+const Handle = styled.View`
+  align-self: center;
+  width: ${HANDLE_WIDTH}px;
+  height: ${spacing.xs}px;
+  margin: 0 ${spacing.md}px ${spacing.xs}px 0;
+  border-radius: ${radius.round}px;
+  background-color: ${({ theme }) => theme.colors.onSurfaceVariant};
+  opacity: ${opacities.disabled};
+`;
+
+const TitleRow = styled.View`
+  flex-direction: row;
+  align-items: center;
+`;
+
+const Title = styled(AppText)`
+  flex: 1;
+`;

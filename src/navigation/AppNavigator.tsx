@@ -1,0 +1,32 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { useTheme } from 'styled-components/native';
+import OverlayProvider from '../components/overlays/OverlayProvider';
+import { useAppStore } from '../context/StoreContext';
+import LaunchScreen from '../screens/LaunchScreen';
+import AppStack from './AppStack';
+
+export default function AppNavigator() {
+  const { colors, isDark } = useTheme();
+  const isLoading = useAppStore(state => state.storageStatus === 'loading');
+  if (isLoading) {
+    return <LaunchScreen />;
+  }
+
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  return (
+    <NavigationContainer
+      theme={{
+        ...baseTheme,
+        colors: { ...baseTheme.colors, background: colors.background },
+      }}
+    >
+      <OverlayProvider>
+        <AppStack />
+      </OverlayProvider>
+    </NavigationContainer>
+  );
+}
