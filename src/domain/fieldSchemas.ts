@@ -29,7 +29,8 @@ export function createNameSchema(maxLength: number) {
   return v.pipe(createTextSchema(maxLength), v.nonEmpty('Enter a name'));
 }
 
-export const categoryNameSchema = createNameSchema(40);
+export const MAX_CATEGORY_NAME_LENGTH = 40;
+export const categoryNameSchema = createNameSchema(MAX_CATEGORY_NAME_LENGTH);
 
 export const amountSchema = v.pipe(
   v.number(),
