@@ -69,6 +69,11 @@ export function countRecords(collections: Collections): number {
   return sumBy(COLLECTION_NAMES, name => collections[name].length);
 }
 
+/** Returns whether there is no record besides the expense categories, which are seeded. */
+export function isFreshInstall(collections: Collections): boolean {
+  return countRecords(collections) === collections.expenseCategories.length;
+}
+
 /** Returns the data of a first launch. */
 export function createInitialData(): AppData {
   return {

@@ -9,6 +9,11 @@ import { createWriteQueue, type WriteQueue } from '../storage/writeQueue';
 import { getCurrentTimestamp } from '../utils/dates';
 import type { AppStore } from './types';
 
+export interface RestoreProgress {
+  stage: 'reading' | 'writing';
+  fraction: number;
+}
+
 export interface StorageSlice {
   /** Changes are stored only while the status is `ready`. */
   storageStatus: 'loading' | 'ready' | 'failed' | 'newerVersion';
@@ -19,6 +24,9 @@ export interface StorageSlice {
   /** True from a failed write until a retry succeeds. */
   hasWriteFailure: boolean;
   lastExportedAt: string | null;
+  /** The UI is blocked while this is set. */
+  restoreProgress: RestoreProgress | null;
+  setRestoreProgress: (restoreProgress: RestoreProgress | null) => void;
   /** Loads the stored data, or retries a failed load. Never rejects: see `storageStatus`. */
   hydrate: () => Promise<void>;
   /** Writes pending changes and retries failed ones. Never rejects; true if everything is stored. */
@@ -94,6 +102,8 @@ export function createStorageSlice(
     corruptRecordCount: 0,
     hasWriteFailure: false,
     lastExportedAt: null,
+    restoreProgress: null,
+    setRestoreProgress: restoreProgress => setState({ restoreProgress }),
     hydrate: () => (hydration ??= loadData().catch(handleLoadError)),
     flushWrites,
     restoreData: async (data, onProgress) => {

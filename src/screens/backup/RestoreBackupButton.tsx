@@ -1,3 +1,25 @@
+import Button from '../../components/controls/Button';
+import { useAppStore } from '../../context/StoreContext';
+import { isFreshInstall } from '../../domain/appData';
+import { useExclusiveTask } from './useExclusiveTask';
+import { useRestoreBackup } from './useRestoreBackup';
+
+/** Offers a restore on a fresh install, and renders nothing once there is data to lose. */
 export default function RestoreBackupButton() {
-  return null;
+  const isOffered = useAppStore(
+    state => state.storageStatus === 'ready' && isFreshInstall(state),
+  );
+  const restoreBackup = useRestoreBackup();
+  const { runningKind, startTask } = useExclusiveTask<'restore'>();
+
+  return (
+    isOffered && (
+      <Button
+        label="Restore a backup"
+        variant="text"
+        isBusy={runningKind !== undefined}
+        onPress={() => startTask('restore', restoreBackup)}
+      />
+    )
+  );
 }
