@@ -1,5 +1,10 @@
-import { useMemo, type PropsWithChildren } from 'react';
-import { StatusBar, useColorScheme, useWindowDimensions } from 'react-native';
+import { useEffect, useMemo, type PropsWithChildren } from 'react';
+import {
+  Appearance,
+  StatusBar,
+  useColorScheme,
+  useWindowDimensions,
+} from 'react-native';
 import { ThemeProvider } from 'styled-components/native';
 import { resolvePalette } from '../theme/theme';
 import { createMoneyFormat } from '../utils/money';
@@ -13,6 +18,11 @@ export default function PreferencesProvider({ children }: PropsWithChildren) {
   const themeSetting = useAppStore(state => state.settings.theme);
   const currencySymbol = useAppStore(state => state.settings.currencySymbol);
   const palette = resolvePalette(themeSetting, useColorScheme() === 'dark');
+
+  // The navigation bar, the keyboard and system dialogs follow the app's colour scheme.
+  const paletteScheme = palette.isDark ? 'dark' : 'light';
+  const colorScheme = themeSetting === 'auto' ? 'auto' : paletteScheme;
+  useEffect(() => Appearance.setColorScheme(colorScheme), [colorScheme]);
 
   // A change of the system text size arrives as a window dimensions event.
   useWindowDimensions();

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 /** Each name is both the file name and the PostScript name, so it resolves on Android and iOS. */
 export const fonts = {
   regular: 'Inter-Regular',
@@ -52,11 +54,20 @@ export type TextVariant = keyof typeof typeStyles;
 
 export const typography: Record<TextVariant, TypeStyle> = typeStyles;
 
+/** iOS selects an italic font by `fontStyle`. Android would look for another file and fall back to Roboto. */
+export function getFontStyle(font: FontName) {
+  const isItalic = font === 'italic' || font === 'boldItalic';
+  return {
+    fontFamily: fonts[font],
+    fontStyle: isItalic && Platform.OS === 'ios' ? 'italic' : 'normal',
+  } as const;
+}
+
 /** Returns the style of `variant` for a Text or TextInput, multiplied by `scale`. */
 export function getTextStyle(variant: TextVariant, font?: FontName, scale = 1) {
   const style = typography[variant];
   return {
-    fontFamily: fonts[font ?? style.font],
+    ...getFontStyle(font ?? style.font),
     fontSize: style.fontSize * scale,
     lineHeight: style.lineHeight * scale,
     letterSpacing: (style.letterSpacing ?? 0) * scale,

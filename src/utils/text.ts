@@ -16,10 +16,18 @@ export function isSameName(left: string, right: string): boolean {
 
 /** Returns whether `text` has at most `maxLength` code points, so an emoji counts as one. */
 export function isWithinLength(text: string, maxLength: number): boolean {
-  return text.length <= maxLength || Array.from(text).length <= maxLength;
+  if (text.length <= maxLength) {
+    return true;
+  }
+  // A code point is at most two UTF-16 code units.
+  return text.length <= 2 * maxLength && Array.from(text).length <= maxLength;
 }
 
 const countFormat = new Intl.NumberFormat('en-US');
+
+export function formatInteger(count: number): string {
+  return countFormat.format(count);
+}
 
 /** Formats a count with its English noun: "1 note", "1,200 notes". */
 export function formatCount(
@@ -27,5 +35,5 @@ export function formatCount(
   singular: string,
   plural = `${singular}s`,
 ): string {
-  return `${countFormat.format(count)} ${count === 1 ? singular : plural}`;
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }

@@ -1,10 +1,13 @@
 import type { Ref } from 'react';
 import {
+  Platform,
   TextInput,
   type TextInputInstance,
   type TextInputProps,
 } from 'react-native';
 import { useTheme } from 'styled-components/native';
+import { withOpacity } from '../../theme/theme';
+import { opacities } from '../../theme/tokens';
 import {
   getTextStyle,
   type FontName,
@@ -33,6 +36,12 @@ export default function AppTextInput({
     <TextInput
       aria-label={label}
       placeholderTextColor={colors.onSurfaceVariant}
+      // iOS uses this colour for the caret too, and makes the selection translucent itself.
+      selectionColor={
+        Platform.OS === 'ios'
+          ? colors.primary
+          : withOpacity(colors.primary, 2 * opacities.tint)
+      }
       cursorColor={colors.primary}
       selectionHandleColor={colors.primary}
       keyboardAppearance={isDark ? 'dark' : 'light'}

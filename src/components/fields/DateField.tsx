@@ -1,6 +1,6 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { formatShortDate, type IsoDate } from '../../utils/dates';
 import Chip from '../controls/Chip';
@@ -64,7 +64,8 @@ export default function DateField<Value extends IsoDate | null>({
       {isPickerOpen && (
         <DatePicker
           value={value ?? today}
-          onSelect={selectDate}
+          // The iOS calendar also reports each turn of its month wheel, so it stays open.
+          onSelect={Platform.OS === 'ios' ? onChange : selectDate}
           onCancel={() => setIsPickerOpen(false)}
         />
       )}

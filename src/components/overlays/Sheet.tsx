@@ -5,6 +5,7 @@ import {
   type ReactNode,
 } from 'react';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import styled, { useTheme } from 'styled-components/native';
 import {
   opacities,
@@ -54,6 +55,11 @@ export default function Sheet({
   useEffect(() => {
     if (isClosing) {
       actionSheetRef.current?.hide();
+    } else if (KeyboardController.isVisible()) {
+      // ActionSheet only notices a keyboard that opens after it has mounted.
+      void KeyboardController.dismiss().then(() =>
+        actionSheetRef.current?.show(),
+      );
     } else {
       actionSheetRef.current?.show();
     }

@@ -6,13 +6,19 @@ import {
   type LayoutChangeEvent,
   type ScrollViewInstance,
 } from 'react-native';
+import { useScrollHandlers } from 'react-native-actions-sheet';
+import { LegacyScrollView } from 'react-native-gesture-handler';
 import styled from 'styled-components/native';
 import { spacing } from '../../theme/tokens';
+
+const SCROLLER_STYLE = { flexGrow: 0, flexShrink: 1 };
 
 /** The scrolling form of a sheet. It keeps the focused field visible when the keyboard shrinks it. */
 export default function SheetBody({ children }: PropsWithChildren) {
   const scrollViewRef = useRef<ScrollViewInstance>(null);
   const contentRef = useRef<HostInstance>(null);
+  // ActionSheet's pan gesture would cancel scrolling on Android. Only the legacy component takes this prop.
+  const { simultaneousHandlers } = useScrollHandlers();
 
   function revealFocusedInput(event: LayoutChangeEvent) {
     const viewportHeight = event.nativeEvent.layout.height;
@@ -29,7 +35,9 @@ export default function SheetBody({ children }: PropsWithChildren) {
   }
 
   return (
-    <Scroller
+    <LegacyScrollView
+      style={SCROLLER_STYLE}
+      simultaneousHandlers={simultaneousHandlers}
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
@@ -38,14 +46,9 @@ export default function SheetBody({ children }: PropsWithChildren) {
       <Content ref={contentRef} collapsable={false}>
         {children}
       </Content>
-    </Scroller>
+    </LegacyScrollView>
   );
 }
-
-const Scroller = styled.ScrollView`
-  flex-grow: 0;
-  flex-shrink: 1;
-`;
 
 const Content = styled.View`
   gap: ${spacing.lg}px;

@@ -1,15 +1,14 @@
 import X from 'lucide-react-native/icons/x';
-import {
-  Directions,
-  GestureDetector,
-  useFlingGesture,
-} from 'react-native-gesture-handler';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import styled from 'styled-components/native';
 import { opacities, radius, spacing } from '../../theme/tokens';
 import IconButton from '../controls/IconButton';
 import AppText from '../display/AppText';
 
 const HANDLE_WIDTH = 36;
+/** Less than the 5 pt at which ActionSheet's own idle pan gesture would take the touch. */
+const DRAG_ACTIVATION_DISTANCE = 4;
+const DRAG_CLOSE_DISTANCE = 40;
 const MAX_TITLE_SCALE = 1.3;
 
 interface SheetHeaderProps {
@@ -18,13 +17,17 @@ interface SheetHeaderProps {
 }
 
 export default function SheetHeader({ title, onClose }: SheetHeaderProps) {
-  const flingDown = useFlingGesture({
-    direction: Directions.DOWN,
+  const dragDown = usePanGesture({
+    activeOffsetY: DRAG_ACTIVATION_DISTANCE,
     runOnJS: true,
-    onActivate: onClose,
+    onDeactivate: ({ canceled, translationY }) => {
+      if (!canceled && translationY > DRAG_CLOSE_DISTANCE) {
+        onClose();
+      }
+    },
   });
   return (
-    <GestureDetector gesture={flingDown}>
+    <GestureDetector gesture={dragDown}>
       <Header collapsable={false}>
         <Handle />
         <TitleRow>
