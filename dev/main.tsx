@@ -2,6 +2,7 @@ import { createRoot } from 'react-dom/client';
 import App from '../App';
 import { loadFonts } from './fonts';
 import { parsePreviewOptions } from './previewOptions';
+import { installBackButton } from './services/backButton';
 import { createBrowserServices } from './services/createBrowserServices';
 
 const container = document.getElementById('root');
@@ -21,5 +22,6 @@ document.documentElement.style.setProperty(
   `${services.getFontScale() * 100}%`,
 );
 
+installBackButton();
 performance.mark('app-start');
 createRoot(container).render(<App services={services} />);

@@ -4,4 +4,6 @@ interface Window {
   previewDataJson?: string;
   /** The number of `setMany` and `removeMany` calls in progress. */
   pendingWriteCount?: number;
+  /** The number of haptic impacts since the page loaded. */
+  hapticCount?: number;
 }

@@ -18,6 +18,7 @@ export async function createBrowserServices(
     clipboard: { setText: text => navigator.clipboard.writeText(text) },
     haptics: {
       triggerLightImpact: () => {
+        window.hapticCount = (window.hapticCount ?? 0) + 1;
         // Safari and Firefox have no Vibration API.
         if ('vibrate' in navigator) {
           navigator.vibrate(VIBRATION_DURATION_MS);

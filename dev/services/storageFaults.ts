@@ -1,8 +1,9 @@
 import type { KeyValueStorage } from '../../src/services/types';
+import { FIRST_GENERATION } from '../../src/storage/generations';
 import { getCollectionPrefix } from '../../src/storage/keys';
 import type { StorageFault } from '../previewOptions';
 
-const CORRUPT_NOTE_KEY = `${getCollectionPrefix(1, 'notes')}corrupt`;
+const CORRUPT_NOTE_KEY = `${getCollectionPrefix(FIRST_GENERATION, 'notes')}corrupt`;
 
 /** Returns `storage` with `fault` applied to it. */
 export async function injectFault(

@@ -1,0 +1,54 @@
+import type { Locator } from '@playwright/test';
+
+const FRAME_DURATION_MS = 16;
+const LONG_PRESS_DURATION_MS = 800;
+
+interface DragOptions {
+  deltaX?: number;
+  deltaY?: number;
+  /** One step is sent per frame, so more steps make a slower drag. */
+  stepCount?: number;
+  /** How long the finger rests before it moves. */
+  holdDurationMs?: number;
+}
+
+/** Drags one finger from the centre of `target`. The browser scrolls as it does for a real touch. */
+export async function dragByTouch(
+  target: Locator,
+  { deltaX = 0, deltaY = 0, stepCount = 12, holdDurationMs = 0 }: DragOptions,
+): Promise<void> {
+  // A trial tap waits until `target` is visible, stable and not covered.
+  await target.tap({ trial: true });
+  const start = await target.evaluate(element => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    return { x: x + width / 2, y: y + height / 2 };
+  });
+  const page = target.page();
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: [start],
+  });
+  await page.waitForTimeout(holdDurationMs);
+  for (let step = 1; step <= stepCount; step++) {
+    const x = start.x + (deltaX * step) / stepCount;
+    const y = start.y + (deltaY * step) / stepCount;
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: [{ x, y }],
+    });
+    await page.waitForTimeout(FRAME_DURATION_MS);
+  }
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
+  await session.detach();
+}
+
+export function pressAndHold(target: Locator): Promise<void> {
+  return dragByTouch(target, {
+    stepCount: 0,
+    holdDurationMs: LONG_PRESS_DURATION_MS,
+  });
+}
