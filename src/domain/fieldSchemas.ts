@@ -1,7 +1,7 @@
 import moment from 'moment';
 import * as v from 'valibot';
-import { isIsoDate } from '../utils/dates';
-import { MAX_AMOUNT } from '../utils/money';
+import { isIsoDate, type IsoDate } from '../utils/dates';
+import { MAX_AMOUNT, type MinorUnits } from '../utils/money';
 import { formatCount, isWithinLength } from '../utils/text';
 
 const CANONICAL_TIMESTAMP =
@@ -9,19 +9,24 @@ const CANONICAL_TIMESTAMP =
 /** Keeps every record far below the largest value that the phone's storage can read. */
 export const MAX_IDENTIFIER_LENGTH = 1000;
 
-export const idSchema = v.pipe(
-  v.string(),
-  v.nonEmpty(),
-  v.maxLength(MAX_IDENTIFIER_LENGTH),
+// Hydration runs these schemas for every field of every record. Each is a single predicate,
+// because a valibot pipe costs several times as much in an interpreter.
+
+export const idSchema = v.custom<string>(
+  input =>
+    typeof input === 'string' &&
+    input !== '' &&
+    input.length <= MAX_IDENTIFIER_LENGTH,
+  'Use 1 to 1,000 characters',
 );
 
 export function createTextSchema(maxLength: number) {
-  return v.pipe(
-    v.string(),
-    v.check(
-      text => isWithinLength(text, maxLength),
-      `Use at most ${formatCount(maxLength, 'character')}`,
-    ),
+  return v.custom<string>(
+    input => typeof input === 'string' && isWithinLength(input, maxLength),
+    ({ input }) =>
+      typeof input === 'string'
+        ? `Use at most ${formatCount(maxLength, 'character')}`
+        : 'Use text',
   );
 }
 
@@ -32,37 +37,49 @@ export function createNameSchema(maxLength: number) {
 export const MAX_CATEGORY_NAME_LENGTH = 40;
 export const categoryNameSchema = createNameSchema(MAX_CATEGORY_NAME_LENGTH);
 
-export const amountSchema = v.pipe(
-  v.number(),
-  v.integer(),
-  v.minValue(0),
-  v.maxValue(MAX_AMOUNT),
-);
-
-export const positiveAmountSchema = v.pipe(
-  amountSchema,
-  v.minValue(1, 'Enter an amount above 0'),
-);
-
-export const isoDateSchema = v.pipe(
-  v.string(),
-  v.check(isIsoDate, 'Enter a real date'),
-);
-
-/** Returns an empty string if `text` is not an ISO 8601 timestamp. */
-function toCanonicalTimestamp(text: string): string {
-  if (CANONICAL_TIMESTAMP.test(text)) {
-    return text;
-  }
-  const time = moment(text, moment.ISO_8601);
-  return time.isValid() ? time.toISOString() : '';
+function createAmountSchema(minAmount: MinorUnits) {
+  return v.custom<MinorUnits>(
+    input =>
+      typeof input === 'number' &&
+      Number.isInteger(input) &&
+      input >= minAmount &&
+      input <= MAX_AMOUNT,
+    ({ input }) =>
+      input === 0
+        ? 'Enter an amount above 0'
+        : 'Use a whole number of hundredths, such as 450 for 4.50, up to 9999999999',
+  );
 }
 
-/** Any ISO 8601 timestamp, converted to UTC with milliseconds so that string order is time order. */
-export const timestampSchema = v.pipe(
+export const amountSchema = createAmountSchema(0);
+export const positiveAmountSchema = createAmountSchema(1);
+
+export const isoDateSchema = v.custom<IsoDate>(
+  input => typeof input === 'string' && isIsoDate(input),
+  'Use a real date, written YYYY-MM-DD',
+);
+
+function isCanonicalTimestamp(input: unknown): boolean {
+  return (
+    typeof input === 'string' &&
+    CANONICAL_TIMESTAMP.test(input) &&
+    isIsoDate(input.slice(0, 10))
+  );
+}
+
+const canonicalTimestampSchema = v.string();
+const convertedTimestampSchema = v.pipe(
   v.string(),
-  v.transform(toCanonicalTimestamp),
-  v.check(text => isIsoDate(text.slice(0, 10)), 'Enter a real date and time'),
+  v.transform(text => moment(text, moment.ISO_8601).toISOString()),
+  // `toISOString` returns null for an invalid time, and six digits for a year above 9999.
+  v.custom<string>(isCanonicalTimestamp, 'Use a real ISO 8601 date and time'),
+);
+
+/** Any ISO 8601 timestamp, converted to UTC with milliseconds so that string order is time order. */
+export const timestampSchema = v.lazy(input =>
+  isCanonicalTimestamp(input)
+    ? canonicalTimestampSchema
+    : convertedTimestampSchema,
 );
 
 /** Returns the message to show under a form field, or undefined if `value` is valid. */

@@ -29,6 +29,11 @@ export function getCollectionPrefix(
   return `${generation}/${name}/`;
 }
 
+/** Returns the collection prefix of a record's key, whose id may contain slashes. */
+export function getKeyPrefix(key: string): string {
+  return key.slice(0, key.indexOf('/', key.indexOf('/') + 1) + 1);
+}
+
 /** Returns a new key for a copy of the corrupt value of `key`. */
 export function createRecoveryKey(key: string): string {
   return `recovery/${getCurrentTimestamp()}/${key}`;

@@ -13,10 +13,12 @@ import {
 import { DEFAULT_SETTINGS, SCHEMA_VERSION } from '../domain/settings/schemas';
 import type { KeyValueStorage } from '../services/types';
 import { splitIntoBatches } from '../utils/batches';
+import { groupBy } from '../utils/records';
 import {
   BATCH_SIZE,
   getCollectionPrefix,
   getCommitKey,
+  getKeyPrefix,
   getSettingsKey,
 } from './keys';
 
@@ -97,11 +99,12 @@ export async function readGeneration(
     }
   }
 
+  const keysByPrefix = groupBy(allKeys, getKeyPrefix);
   // The batches run concurrently: the native side reads one while JavaScript validates another.
   await Promise.all(
     COLLECTION_NAMES.flatMap(name => {
-      const prefix = getCollectionPrefix(generation, name);
-      const keys = allKeys.filter(key => key.startsWith(prefix));
+      const keys =
+        keysByPrefix.get(getCollectionPrefix(generation, name)) ?? [];
       return splitIntoBatches(keys, BATCH_SIZE).map(batch =>
         readBatch(name, batch),
       );

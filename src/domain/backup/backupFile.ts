@@ -32,7 +32,7 @@ function parseJson(text: string): unknown {
     return JSON.parse(text);
   } catch {
     throw new BackupError(
-      /^\s*\{/.test(text)
+      /^\s*\{/.test(text) || text.includes(BACKUP_APP_ID)
         ? 'The file is incomplete or damaged.'
         : FOREIGN_FILE_MESSAGE,
     );

@@ -47,10 +47,7 @@ export function describeIssue(subject: string, issue: GenericIssue): string {
   if (value === undefined || value === null || value === '') {
     return `${subject} has no ${fieldLabel}.`;
   }
-  if (issue.type === 'number' && typeof value === 'string') {
-    return `${subject} has text where its ${fieldLabel} should be a number: ${quoteValue(value)}.`;
-  }
-  // The messages of `check` actions are written for users; the other ones are valibot's.
-  const advice = issue.type === 'check' ? ` ${issue.message}.` : '';
+  // The messages of `custom` schemas are written for users; the other ones are valibot's.
+  const advice = issue.type === 'custom' ? ` ${issue.message}.` : '';
   return `${subject} has an invalid ${fieldLabel}: ${quoteValue(value)}.${advice}`;
 }
