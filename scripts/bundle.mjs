@@ -47,6 +47,7 @@ function buildBytecode(platform) {
     '--dev=false',
     '--minify=false',
     `--bundle-output=${bundlePath}`,
+    `--sourcemap-output=${bundlePath}.map`,
     `--assets-dest=${outputDirectory}`,
   ]);
   runCommand(getHermescPath(), [
