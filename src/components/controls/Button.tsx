@@ -1,14 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
-import {
-  ActivityIndicator,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import type { ColorToken } from '../../theme/palettes';
 import { radius, sizes, spacing } from '../../theme/tokens';
 import AppIcon from '../display/AppIcon';
 import AppText from '../display/AppText';
+import type { StyleableProps } from '../styleable';
 import Touchable from './Touchable';
 
 const VARIANTS = {
@@ -23,7 +20,7 @@ const VARIANTS = {
   { background: ColorToken | null; content: ColorToken }
 >;
 
-interface ButtonProps {
+interface ButtonProps extends StyleableProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
@@ -33,7 +30,6 @@ interface ButtonProps {
   isBusy?: boolean;
   /** Uses the minimum height, for a header or a row. */
   isCompact?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 export default function Button({
@@ -44,7 +40,7 @@ export default function Button({
   isDisabled = false,
   isBusy = false,
   isCompact = false,
-  style,
+  ...styleProps
 }: ButtonProps) {
   const { colors } = useTheme();
   const { background, content } = VARIANTS[variant];
@@ -54,7 +50,7 @@ export default function Button({
       onPress={onPress}
       disabled={isDisabled || isBusy}
       aria-busy={isBusy}
-      style={style}
+      {...styleProps}
       $background={background ? colors[background] : 'transparent'}
       $isCompact={isCompact}
     >

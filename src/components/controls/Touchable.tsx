@@ -1,23 +1,18 @@
-import type { ReactNode } from 'react';
-import {
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { useState, type ReactNode } from 'react';
+import type { PressableProps, ViewStyle } from 'react-native';
+import styled from 'styled-components/native';
 import { opacities, sizes } from '../../theme/tokens';
+import type { StyleableProps } from '../styleable';
 
-const TOUCH_TARGET: ViewStyle = {
-  minWidth: sizes.touchTarget,
-  minHeight: sizes.touchTarget,
-};
 const PRESSED: ViewStyle = { opacity: opacities.pressed };
 const DISABLED: ViewStyle = { opacity: opacities.disabled };
 
-interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+interface TouchableProps
+  extends
+    StyleableProps,
+    Omit<PressableProps, 'style' | 'children' | 'onPressIn' | 'onPressOut'> {
   /** The accessible name. */
   label: string;
-  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
@@ -28,17 +23,20 @@ export default function Touchable({
   style,
   ...pressableProps
 }: TouchableProps) {
+  const [isPressed, setIsPressed] = useState(false);
   return (
-    <Pressable
+    <Target
       {...pressableProps}
       role={role}
       aria-label={label}
-      style={({ pressed }) => [
-        TOUCH_TARGET,
-        style,
-        pressed && PRESSED,
-        pressableProps.disabled && DISABLED,
-      ]}
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
+      style={[style, isPressed && PRESSED, pressableProps.disabled && DISABLED]}
     />
   );
 }
+
+const Target = styled.Pressable`
+  min-width: ${sizes.touchTarget}px;
+  min-height: ${sizes.touchTarget}px;
+`;

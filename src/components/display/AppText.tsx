@@ -1,5 +1,5 @@
-import { Text, type TextProps, type TextStyle } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import type { TextProps, TextStyle } from 'react-native';
+import styled, { useTheme } from 'styled-components/native';
 import type { ColorToken } from '../../theme/palettes';
 import {
   getTextStyle,
@@ -46,3 +46,6 @@ export default function AppText({
     />
   );
 }
+
+// A styled primitive, so that `styled(AppText)` works: see `StyleableProps`.
+const Text = styled.Text``;

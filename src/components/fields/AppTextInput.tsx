@@ -1,11 +1,10 @@
 import type { Ref } from 'react';
 import {
   Platform,
-  TextInput,
   type TextInputInstance,
   type TextInputProps,
 } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 import { withOpacity } from '../../theme/theme';
 import { opacities } from '../../theme/tokens';
 import {
@@ -33,7 +32,7 @@ export default function AppTextInput({
   const { colors, isDark } = useTheme();
   const { lineHeight, ...textStyle } = getTextStyle(variant, font);
   return (
-    <TextInput
+    <Input
       aria-label={label}
       placeholderTextColor={colors.onSurfaceVariant}
       // iOS uses this colour for the caret too, and makes the selection translucent itself.
@@ -50,9 +49,13 @@ export default function AppTextInput({
         textStyle,
         // iOS misaligns a single-line input that has a line height.
         inputProps.multiline && { lineHeight, textAlignVertical: 'top' },
-        { color: colors.onSurface, padding: 0 },
+        { color: colors.onSurface },
         style,
       ]}
     />
   );
 }
+
+const Input = styled.TextInput`
+  padding: 0;
+`;

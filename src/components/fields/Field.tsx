@@ -1,24 +1,23 @@
 import type { PropsWithChildren } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
 import styled from 'styled-components/native';
 import { spacing } from '../../theme/tokens';
 import AppText from '../display/AppText';
+import type { StyleableProps } from '../styleable';
 
-interface FieldProps {
+interface FieldProps extends StyleableProps {
   label?: string;
   error?: string;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A form control with its label above and its validation message below. */
 export default function Field({
   label,
   error,
-  style,
   children,
+  ...styleProps
 }: PropsWithChildren<FieldProps>) {
   return (
-    <Container style={style}>
+    <Container {...styleProps}>
       {label !== undefined && (
         <AppText variant="secondary" font="semibold" color="onSurfaceVariant">
           {label}

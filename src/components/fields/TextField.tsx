@@ -1,17 +1,17 @@
 import { useState, type ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { radius, sizes, spacing } from '../../theme/tokens';
+import type { StyleableProps } from '../styleable';
 import AppTextInput, { type AppTextInputProps } from './AppTextInput';
 import Field from './Field';
 
-export interface TextFieldProps extends Omit<AppTextInputProps, 'style'> {
+export interface TextFieldProps
+  extends StyleableProps, Omit<AppTextInputProps, 'style'> {
   error?: string;
   /** Shows no label above the field; `leading` and the placeholder explain it. */
   isLabelHidden?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A filled text field. Pass a length error instead of `maxLength`, which would cut a paste. */
@@ -21,6 +21,7 @@ export default function TextField({
   leading,
   trailing,
   style,
+  className,
   onFocus,
   onBlur,
   ...inputProps
@@ -33,6 +34,7 @@ export default function TextField({
       label={isLabelHidden ? undefined : inputProps.label}
       error={error}
       style={style}
+      className={className}
     >
       <Box $borderColor={error === undefined ? focusColor : colors.error}>
         {leading}

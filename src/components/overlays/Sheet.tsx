@@ -4,6 +4,7 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
+import { useWindowDimensions } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import styled, { useTheme } from 'styled-components/native';
@@ -24,6 +25,8 @@ import SheetBody from './SheetBody';
 import SheetHeader from './SheetHeader';
 import { useHardwareBack } from './useHardwareBack';
 
+/** Leaves a strip of the page visible above a tall sheet. */
+const MAX_HEIGHT_RATIO = 0.92;
 // The Close button is the accessible way to leave a sheet.
 const BACKDROP_PROPS = { 'aria-hidden': true, focusable: false };
 
@@ -46,6 +49,7 @@ export default function Sheet({
   children,
 }: PropsWithChildren<SheetProps>) {
   const { colors } = useTheme();
+  const { height: windowHeight } = useWindowDimensions();
   const { id, isClosing } = useSheetEntry();
   const { removeSheet } = useOverlayStore().getState();
   const { showDialog } = useOverlays();
@@ -111,6 +115,7 @@ export default function Sheet({
         role="dialog"
         aria-label={title}
         onAccessibilityEscape={requestClose}
+        style={{ maxHeight: windowHeight * MAX_HEIGHT_RATIO }}
         $isClosing={isClosing}
       >
         <SheetHeader title={title} onClose={requestClose} />
