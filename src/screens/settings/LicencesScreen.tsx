@@ -1,10 +1,53 @@
-import StackHeader from '../../components/layout/StackHeader';
+import { FlashList } from '@shopify/flash-list';
+import licences from '../../../assets/licences.json';
+import ListRow from '../../components/controls/ListRow';
+import AppText from '../../components/display/AppText';
+import GroupedRow from '../../components/layout/GroupedRow';
 import Screen from '../../components/layout/Screen';
+import StackHeader from '../../components/layout/StackHeader';
+import { useOverlays } from '../../components/overlays/OverlayContext';
+import Sheet from '../../components/overlays/Sheet';
+import { PAGE_GUTTER } from '../../theme/tokens';
+import { useLayout } from '../../theme/useLayout';
 
 export default function LicencesScreen() {
+  const { openSheet } = useOverlays();
+  const { bottomClearance } = useLayout();
+
+  function showLicence(name: string, text: string) {
+    openSheet(
+      <Sheet title={name}>
+        <AppText variant="secondary" color="onSurfaceVariant" selectable>
+          {text}
+        </AppText>
+      </Sheet>,
+    );
+  }
+
   return (
     <Screen>
-      <StackHeader title="Licences" />
+      <StackHeader title="Open-source licences" />
+      <FlashList
+        data={licences}
+        keyExtractor={({ name }) => name}
+        contentContainerStyle={{
+          paddingHorizontal: PAGE_GUTTER,
+          paddingBottom: bottomClearance,
+        }}
+        renderItem={({ item, index }) => (
+          <GroupedRow
+            $isFirst={index === 0}
+            $isLast={index === licences.length - 1}
+          >
+            <ListRow
+              title={item.name}
+              subtitle={item.licence}
+              hasChevron
+              onPress={() => showLicence(item.name, item.text)}
+            />
+          </GroupedRow>
+        )}
+      />
     </Screen>
   );
 }
