@@ -4,6 +4,7 @@ import type { CollectionName, Collections } from '../../domain/appData';
 import { RECORD_LABELS } from '../../domain/backup/format';
 import { radius, spacing } from '../../theme/tokens';
 import { useLayout } from '../../theme/useLayout';
+import { formatInteger } from '../../utils/text';
 
 /** Listed even if they are empty. */
 const MAIN_COLLECTIONS: CollectionName[] = ['notes', 'projects', 'expenses'];
@@ -42,8 +43,8 @@ export default function RecordCountTable({
       current[name].length + backup[name].length > 0,
   ).map(name => ({
     label: RECORD_LABELS[name].plural,
-    currentCount: current[name].length.toLocaleString('en-US'),
-    backupCount: backup[name].length.toLocaleString('en-US'),
+    currentCount: formatInteger(current[name].length),
+    backupCount: formatInteger(backup[name].length),
   }));
 
   return (

@@ -28,7 +28,7 @@ function describeReadError(error: unknown): string {
 export function useRestoreBackup(): () => Promise<void> {
   const store = useStoreApi();
   const services = useServices();
-  const { showDialog, showToast, dismissUndoToast } = useOverlays();
+  const { showDialog, showToast } = useOverlays();
   const { restoreData, setRestoreProgress } = store.getState();
 
   function showFailure(title: string, message: string): void {
@@ -71,7 +71,6 @@ export function useRestoreBackup(): () => Promise<void> {
   async function replaceData({ data }: Backup): Promise<void> {
     const onProgress = (fraction: number) =>
       setRestoreProgress({ stage: 'writing', fraction });
-    dismissUndoToast();
     onProgress(0);
     try {
       await restoreData(data, onProgress);
