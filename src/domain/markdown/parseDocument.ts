@@ -1,0 +1,139 @@
+import MarkdownIt, { type Env, type Token } from 'markdown-it';
+import {
+  createCodeBlocks,
+  createPlainBlocks,
+  createTextBlocks,
+} from './blocks';
+import { isOpenableUrl } from './links';
+import { createRowBuilder } from './rowBuilder';
+import type { Block, Container, MarkdownDocument } from './rows';
+import { createTableBlocks } from './tables';
+
+/** A list level counts twice: the list and its item. */
+const MAX_NESTING = 130;
+const TASK_MARKER = /^\[[ xX]\](?:[ \t\n]+|$)/;
+const BYTE_ORDER_MARK = '\ufeff';
+
+const blockParser = new MarkdownIt({ maxNesting: MAX_NESTING });
+blockParser.core.ruler.disable(['inline', 'text_join']);
+// A log line such as `[INFO]: started` would otherwise vanish as a link definition.
+blockParser.validateLink = isOpenableUrl;
+
+/** Returns a function that gives the offset in `body` of a line. Calls must not go backwards. */
+function createLineLocator(body: string, startOffset: number) {
+  const lineEnding = /\r\n?|\n/g;
+  let currentIndex = 0;
+  let offset = startOffset;
+  return (lineIndex: number): number => {
+    for (; currentIndex < lineIndex; currentIndex++) {
+      lineEnding.lastIndex = offset;
+      offset = lineEnding.test(body) ? lineEnding.lastIndex : body.length;
+    }
+    return offset;
+  };
+}
+
+/** Returns the inline token of the list item at `itemIndex` if the item starts with a checkbox. */
+function findTaskToken(tokens: Token[], itemIndex: number): Token | undefined {
+  const inline = tokens[itemIndex + 2];
+  const isAtxHeading = tokens[itemIndex + 1]?.markup.startsWith('#');
+  return inline?.type === 'inline' &&
+    !isAtxHeading &&
+    TASK_MARKER.test(inline.content)
+    ? inline
+    : undefined;
+}
+
+function createRows(tokens: Token[], body: string, startOffset: number) {
+  const builder = createRowBuilder();
+  const getLineOffset = createLineLocator(body, startOffset);
+  /** The next number of each open list; null for a bullet list. */
+  const nextNumbers: (number | null)[] = [];
+  let tableStartIndex: number | undefined;
+
+  function createItem(itemIndex: number): Container {
+    const number = nextNumbers.pop() ?? null;
+    nextNumbers.push(number === null ? null : number + 1);
+    const inline = findTaskToken(tokens, itemIndex);
+    if (inline?.map) {
+      inline.content = inline.content.replace(TASK_MARKER, '');
+      // Only quote and list markers precede the bracket on its line.
+      const markerOffset = body.indexOf('[', getLineOffset(inline.map[0])) + 1;
+      return { kind: 'task', markerOffset, source: inline.content };
+    }
+    return number === null
+      ? { kind: 'bullet' }
+      : { kind: 'number', label: `${number}.` };
+  }
+
+  function createTable(tableTokens: Token[]): Block[] {
+    const [startLine, endLine] = tableTokens[0]?.map ?? [0, 0];
+    const source = body.slice(getLineOffset(startLine), getLineOffset(endLine));
+    return createTableBlocks(tableTokens) ?? createPlainBlocks(source);
+  }
+
+  function readToken(token: Token, index: number) {
+    switch (token.type) {
+      case 'inline': {
+        const parent = tokens[index - 1];
+        const level =
+          parent?.type === 'heading_open' ? Number(parent.tag[1]) : undefined;
+        return builder.addBlocks(createTextBlocks(token.content, level));
+      }
+      case 'list_item_open':
+        return builder.openContainer(createItem(index));
+      case 'blockquote_open':
+        return builder.openContainer({ kind: 'quote' });
+      case 'list_item_close':
+      case 'blockquote_close':
+        return builder.closeContainer();
+      case 'bullet_list_open':
+        return nextNumbers.push(null);
+      case 'ordered_list_open':
+        return nextNumbers.push(Number(token.attrGet('start') ?? 1));
+      case 'bullet_list_close':
+      case 'ordered_list_close':
+        return nextNumbers.pop();
+      case 'fence':
+      case 'code_block':
+        return builder.addBlocks(createCodeBlocks(token));
+      case 'hr':
+        return builder.addBlocks([{ kind: 'rule' }]);
+    }
+  }
+
+  tokens.forEach((token, index) => {
+    if (token.type === 'table_open') {
+      tableStartIndex = index;
+    } else if (tableStartIndex === undefined) {
+      readToken(token, index);
+    } else if (token.type === 'table_close') {
+      builder.addBlocks(createTable(tokens.slice(tableStartIndex, index)));
+      tableStartIndex = undefined;
+    }
+  });
+  return builder.rows;
+}
+
+/**
+ * Parses the block structure of `body` from `bodyOffset` on. Inline Markdown stays source text.
+ * Checkbox offsets are relative to the whole of `body`.
+ */
+export function parseDocument(body: string, bodyOffset = 0): MarkdownDocument {
+  const startOffset =
+    body[bodyOffset] === BYTE_ORDER_MARK ? bodyOffset + 1 : bodyOffset;
+  const source = body.slice(startOffset);
+  const env: Env = {};
+  const tokens = blockParser.parse(source, env);
+
+  // Past `maxNesting`, markdown-it drops the rest of the source.
+  if (tokens.some(({ level }) => level >= MAX_NESTING - 1)) {
+    const builder = createRowBuilder();
+    builder.addBlocks(createPlainBlocks(source));
+    return { rows: builder.rows, references: undefined };
+  }
+  return {
+    rows: createRows(tokens, body, startOffset),
+    references: env.references,
+  };
+}

@@ -1,0 +1,60 @@
+import { truncateText } from '../notes/plainText';
+
+/** These bound the parse and layout time of one row, and the height of one native text view. */
+const MAX_SLICE_LENGTH = 4000;
+const MAX_SLICE_LINE_COUNT = 100;
+
+interface TextSlice {
+  text: string;
+  /** True for a part of a line that exceeds `MAX_SLICE_LENGTH`. */
+  isPartialLine: boolean;
+}
+
+function sliceLongLine(line: string): TextSlice[] {
+  const slices: TextSlice[] = [];
+  let start = 0;
+  while (start < line.length) {
+    const window = truncateText(line.slice(start), MAX_SLICE_LENGTH);
+    const isLast = start + window.length === line.length;
+    const wordEnd = window.lastIndexOf(' ') + 1;
+    const text =
+      !isLast && wordEnd > MAX_SLICE_LENGTH / 2
+        ? window.slice(0, wordEnd)
+        : window;
+    slices.push({ text, isPartialLine: true });
+    start += text.length;
+  }
+  return slices;
+}
+
+/** Splits `text` into slices of bounded size, between lines where possible. */
+export function sliceText(text: string): TextSlice[] {
+  const slices: TextSlice[] = [];
+  let pendingLines: string[] = [];
+  let pendingLength = 0;
+
+  function flushLines() {
+    if (pendingLines.length > 0) {
+      slices.push({ text: pendingLines.join('\n'), isPartialLine: false });
+      pendingLines = [];
+      pendingLength = 0;
+    }
+  }
+
+  for (const line of text.split('\n')) {
+    if (
+      pendingLength + line.length > MAX_SLICE_LENGTH ||
+      pendingLines.length === MAX_SLICE_LINE_COUNT
+    ) {
+      flushLines();
+    }
+    if (line.length > MAX_SLICE_LENGTH) {
+      slices.push(...sliceLongLine(line));
+    } else {
+      pendingLines.push(line);
+      pendingLength += line.length + 1;
+    }
+  }
+  flushLines();
+  return slices;
+}

@@ -1,0 +1,60 @@
+import { FlashList } from '@shopify/flash-list';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import { useMemo } from 'react';
+import Button from '../../../components/controls/Button';
+import EmptyState from '../../../components/display/EmptyState';
+import { isRowChecked } from '../../../domain/markdown/checkboxes';
+import type { MarkdownRow } from '../../../domain/markdown/rows';
+import { getDisplayTitle } from '../../../domain/notes/displayTitle';
+import type { Note } from '../../../domain/notes/schemas';
+import { useLayout } from '../../../theme/useLayout';
+import DocumentRow from './markdown/DocumentRow';
+import { LinkReferencesContext } from './markdown/LinkReferencesContext';
+import NoteHeading from './NoteHeading';
+import { useNoteDocument } from './useNoteDocument';
+
+interface NoteContentProps {
+  note: Note;
+  onEdit: () => void;
+}
+
+function getRowType({ block }: MarkdownRow): string {
+  return block.kind;
+}
+
+/** The title and the rendered body of `note`, as one virtualised list. */
+export default function NoteContent({ note, onEdit }: NoteContentProps) {
+  const { bottomClearance } = useLayout();
+  const title = useMemo(() => getDisplayTitle(note), [note]);
+  const { document, toggleTask } = useNoteDocument(note, title.bodyOffset);
+
+  return (
+    <LinkReferencesContext value={document.references}>
+      <FlashList
+        data={document.rows}
+        getItemType={getRowType}
+        renderItem={({ item }) => (
+          <DocumentRow
+            row={item}
+            isChecked={isRowChecked(note.body, item)}
+            onToggle={toggleTask}
+          />
+        )}
+        contentContainerStyle={{ paddingBottom: bottomClearance }}
+        ListHeaderComponent={
+          <NoteHeading note={note} title={title.isInBody ? null : title.text} />
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon={PencilLine}
+            title="Nothing here yet"
+            message="Add some text, a checklist or a piece of code."
+            isCompact
+          >
+            <Button label="Start writing" variant="tonal" onPress={onEdit} />
+          </EmptyState>
+        }
+      />
+    </LinkReferencesContext>
+  );
+}
