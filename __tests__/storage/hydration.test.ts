@@ -86,7 +86,7 @@ describe('a later launch', () => {
     expect((await readStoredState(storage)).expenses).toHaveLength(1200);
   });
 
-  it.each(['a/b/c', 'commit', '9/commit', '__proto__', '猫'])(
+  it.each(['a/b/c', 'commit', '9/commit', '__proto__', '猫🙂'])(
     'loads a record whose id is %s',
     async id => {
       const storage = await createStorageWith({ notes: [buildNote({ id })] });

@@ -44,7 +44,7 @@ function createRecords<T extends { id: string }>(record: fc.Arbitrary<T>) {
 }
 
 // Few distinct ids, so that some references resolve and some dangle.
-const id = fc.constantFrom('a', 'b', 'c/d', 'commit', '__proto__', '猫');
+const id = fc.constantFrom('a', 'b', 'c/d', 'commit', '__proto__', '猫🙂');
 const name = createText(1, 40);
 const note = createText(0, 200);
 const amount = fc.integer({ min: 1, max: 9_999_999_999 });

@@ -8,6 +8,8 @@ const CANONICAL_TIMESTAMP =
   /^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
 /** Keeps every record far below the largest value that the phone's storage can read. */
 export const MAX_IDENTIFIER_LENGTH = 1000;
+/** An id is part of a storage key, and native strings do not preserve NUL or a lone surrogate. */
+const UNSAFE_KEY_CHARACTER = /[\p{Cc}\p{Cs}]/u;
 
 // Hydration runs these schemas for every field of every record. Each is a single predicate,
 // because a valibot pipe costs several times as much in an interpreter.
@@ -16,8 +18,9 @@ export const idSchema = v.custom<string>(
   input =>
     typeof input === 'string' &&
     input !== '' &&
-    input.length <= MAX_IDENTIFIER_LENGTH,
-  'Use 1 to 1,000 characters',
+    input.length <= MAX_IDENTIFIER_LENGTH &&
+    !UNSAFE_KEY_CHARACTER.test(input),
+  'Use 1 to 1,000 printable characters',
 );
 
 export function createTextSchema(maxLength: number) {

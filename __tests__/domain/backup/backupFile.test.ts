@@ -153,6 +153,9 @@ describe('parseBackup', () => {
       { amount: '450' },
       'Expense 2 has an invalid amount: “450”. Use a whole number of hundredths',
     ],
+    [{ id: 'a\0b' }, 'Expense 2 has an invalid id'],
+    [{ id: 'a\ud83d' }, 'Expense 2 has an invalid id'],
+    [{ id: 'a'.repeat(1001) }, 'Expense 2 has an invalid id'],
     [{ categoryId: undefined }, 'Expense 2 has no category id.'],
     [
       { note: '🙂'.repeat(201) },
