@@ -1,9 +1,11 @@
 import { createRoot } from 'react-dom/client';
 import App from '../App';
+import { preventClippedViewScrolling } from './clippedViews';
 import { loadFonts } from './fonts';
 import { parsePreviewOptions } from './previewOptions';
 import { installBackButton } from './services/backButton';
 import { createBrowserServices } from './services/createBrowserServices';
+import { setFontScale } from './services/fontScale';
 
 const container = document.getElementById('root');
 if (!container) {
@@ -16,12 +18,9 @@ const [services] = await Promise.all([
   loadFonts(),
 ]);
 
-// Like a phone's font scale, this enlarges text but not padding. It needs mobile emulation.
-document.documentElement.style.setProperty(
-  'text-size-adjust',
-  `${services.getFontScale() * 100}%`,
-);
-
+setFontScale(options.fontScale ?? 1);
+window.setFontScale = setFontScale;
 installBackButton();
+preventClippedViewScrolling();
 performance.mark('app-start');
 createRoot(container).render(<App services={services} />);

@@ -6,4 +6,6 @@ interface Window {
   pendingWriteCount?: number;
   /** The number of haptic impacts since the page loaded. */
   hapticCount?: number;
+  /** Changes the system text size; the app reads it at the next resize. */
+  setFontScale?: (scale: number) => void;
 }

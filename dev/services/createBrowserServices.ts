@@ -2,6 +2,7 @@ import type { AppServices } from '../../src/services/types';
 import type { PreviewOptions } from '../previewOptions';
 import BrowserDatePicker from './BrowserDatePicker';
 import { createFileServices } from './files';
+import { getFontScale } from './fontScale';
 import { createPreviewStorage } from './storage';
 import { createViewCapture } from './viewCapture';
 
@@ -28,6 +29,6 @@ export async function createBrowserServices(
     viewCapture: createViewCapture(fileServices.fileSystem),
     DatePicker: BrowserDatePicker,
     locale: options.locale ?? navigator.language,
-    getFontScale: () => options.fontScale ?? 1,
+    getFontScale,
   };
 }

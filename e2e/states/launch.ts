@@ -1,0 +1,3 @@
+import { defineStates } from '../screenshots/defineStates';
+
+defineStates([{ name: 'launch', fixtures: ['empty'], fault: 'loading' }]);
