@@ -2,7 +2,6 @@
 const MAX_NAME_LENGTH = 50;
 /** Path separators, characters that Windows or a `file://` URL reserves, and control characters. */
 const UNSAFE_CHARACTERS = /[/\\:*?"<>|#%\p{Cc}\u202a-\u202e\u2066-\u2069]/gu;
-const OUTER_DOTS_AND_SPACES = /^[. ]+|[. ]+$/g;
 const WINDOWS_DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i;
 
 /**
@@ -14,10 +13,10 @@ export function toSafeFileName(name: string, fallbackName: string): string {
     .normalize()
     .replace(UNSAFE_CHARACTERS, ' ')
     .replace(/\s+/g, ' ')
-    .replace(OUTER_DOTS_AND_SPACES, '');
+    .replace(/^[. ]+/, '');
   const shortName = Array.from(cleanName)
     .slice(0, MAX_NAME_LENGTH)
     .join('')
-    .replace(OUTER_DOTS_AND_SPACES, '');
+    .replace(/[. ]+$/, '');
   return shortName.replace(WINDOWS_DEVICE_NAME, '$1_') || fallbackName;
 }

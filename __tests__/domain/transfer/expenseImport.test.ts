@@ -1,0 +1,310 @@
+import fc from 'fast-check';
+import * as v from 'valibot';
+import {
+  expenseCategorySchema,
+  expenseSchema,
+} from '../../../src/domain/expenses/schemas';
+import { buildExpense } from '../../../test/factories';
+import { readSampleText } from '../../../test/transferFiles';
+import { planCsv, previewCsv } from '../../../test/transferPlans';
+
+const SAMPLE = readSampleText('expenses.csv');
+const STATEMENT = readSampleText('bank-statement.csv');
+
+async function getQuestions(content: string) {
+  const { questions } = await planCsv(content);
+  return questions.map(({ prompt, options }) => [
+    prompt,
+    ...options.map(({ label, example }) => `${label}: ${example}`),
+  ]);
+}
+
+describe('ambiguous files', () => {
+  it('asks about the date order and the sign, and adds nothing meanwhile', async () => {
+    expect((await planCsv(STATEMENT)).status).toBe('incomplete');
+    expect(await getQuestions(STATEMENT)).toEqual([
+      [
+        'Which date is 02/01/2027?',
+        'Day first: January 2, 2027',
+        'Month first: February 1, 2027',
+      ],
+      [
+        'Which amounts are spending?',
+        'Negative amounts: 5 rows, such as -4,20',
+        'Positive amounts: 1 row, such as 2.400,00',
+      ],
+    ]);
+  });
+
+  it('applies the answers and lists every skipped row', async () => {
+    const { rows, skipped } = await previewCsv(STATEMENT, {
+      answers: { dateOrder: 'dayFirst', spendingSign: 'negative' },
+    });
+
+    expect(rows[1]).toEqual([
+      '2027-01-04',
+      115000,
+      'Housing',
+      'Rent for January',
+    ]);
+    expect(skipped).toEqual([
+      { source: 'Row 6: Salary', reason: 'Income, not spending' },
+      { source: 'Row 10: pending', reason: expect.stringContaining('amount') },
+      { source: 'Row 12: Closing balance', reason: 'No date' },
+    ]);
+  });
+
+  it('offers year first for two-digit years', async () => {
+    expect(await getQuestions('Date,Amount\n26-12-14,5')).toEqual([
+      [
+        'Which date is 26-12-14?',
+        'Day first: December 26, 2014',
+        'Year first: December 14, 2026',
+      ],
+    ]);
+  });
+
+  it('does not ask when both orders give the same dates', async () => {
+    expect(await getQuestions('Date,Amount\n01/01/2027,5')).toEqual([]);
+  });
+
+  it('asks when rows contradict each other, and keeps the unambiguous dates', async () => {
+    const content = 'Date,Amount\n13/01/2027,1\n01/14/2027,2\n02/01/2027,3';
+
+    const { rows } = await previewCsv(content, {
+      answers: { dateOrder: 'dayFirst' },
+    });
+
+    expect(await getQuestions(content)).toHaveLength(1);
+    expect(rows.map(([date]) => date)).toEqual([
+      '2027-01-13',
+      '2027-01-14',
+      '2027-01-02',
+    ]);
+  });
+
+  it('asks what a separator before three digits means', async () => {
+    expect(await getQuestions('Date;Amount\n2027-01-03;€1.500')).toEqual([
+      [
+        'What does the point in 1.500 separate?',
+        'Thousands: 1500',
+        'Decimals: Less than 2',
+      ],
+    ]);
+  });
+
+  it.each([
+    [',', 150000],
+    ['.', 150],
+  ] as const)(
+    'reads 1.500 with the decimal separator %s as %i',
+    async (decimalSeparator, expected) => {
+      const { expenses } = await previewCsv('Date;Amount\n2027-01-03;1.500', {
+        answers: { decimalSeparator },
+      });
+
+      expect(expenses[0]?.amount).toBe(expected);
+    },
+  );
+
+  it.each(['4,20', '2.000.000'])(
+    'reads 1.500 as grouped beside %s',
+    async text => {
+      const { expenses } = await previewCsv(
+        `Date;Amount\n2027-01-03;1.500\n2027-01-04;${text}`,
+      );
+
+      expect(expenses[0]?.amount).toBe(150000);
+    },
+  );
+});
+
+describe('columns', () => {
+  it.each([
+    [
+      'debit and credit columns',
+      'Value date,Details,Credit,Debit,Balance\n2027-01-03,Tea,,4.20,90\n2027-01-04,Pay,50,,140',
+    ],
+    [
+      'a column that marks income',
+      'Date,Debit/Credit,Amount (EUR),Payee\n2027-01-03,Debit,4.20,Tea\n2027-01-04,Credit,50,Pay',
+    ],
+    [
+      'amounts marked CR',
+      'Date,Amount,Memo\n2027-01-03,4.20,Tea\n2027-01-04,50.00 CR,Pay',
+    ],
+    ['an empty note column', 'Date,Amount,Note,Payee\n2027-01-03,4.20,,Tea'],
+    [
+      'unknown date and amount headers',
+      'Päivä,Määrä,Memo\n2027-01-03,4.20,Tea',
+    ],
+  ])('finds the spending in a file with %s', async (_layout, content) => {
+    expect((await previewCsv(content)).rows).toEqual([
+      ['2027-01-03', 420, 'Other', 'Tea'],
+    ]);
+  });
+
+  it('keeps the first row of a file without a header', async () => {
+    const { rows } = await previewCsv('2027-01-03,4.20,Tea', {
+      columns: { note: 2 },
+    });
+
+    expect(rows).toEqual([['2027-01-03', 420, 'Other', 'Tea']]);
+  });
+
+  it('leaves the choice between two unnamed number columns to the user', async () => {
+    expect(await planCsv('2027-01-03,4.20,95.80')).toMatchObject({
+      status: 'incomplete',
+      instruction: 'Choose the columns that hold the date and the amount.',
+    });
+  });
+
+  it('skips a row that an unquoted decimal comma has split', async () => {
+    const { rows, skipped } = await previewCsv(
+      `${SAMPLE}2027-01-06,4,20,Food,\n`,
+    );
+
+    expect(rows).toHaveLength(5);
+    expect(skipped[0]?.reason).toMatch(/^More cells than columns/);
+  });
+});
+
+describe('records', () => {
+  it('creates only the categories of added rows', async () => {
+    const { expenseCategories } = await previewCsv(
+      `${SAMPLE}2027-01-06,0,Gifts,\n2027-01-06,1,PETS,\n`,
+    );
+
+    expect(expenseCategories).toEqual([
+      { id: expect.any(String), name: 'Pets', icon: 'shapes' },
+    ]);
+  });
+
+  it('shortens a long note and says so', async () => {
+    const { expenses, adjusted } = await previewCsv(
+      `Date,Amount,Note\n2027-01-03,5,${'🌴'.repeat(201)}`,
+    );
+
+    expect(expenses[0]?.note).toBe(`${'🌴'.repeat(199)}…`);
+    expect(adjusted[0]?.reason).toBe('The note is shortened to 200 characters');
+  });
+
+  it.each([
+    'Date,Amount,Note\n2027-01-03,$5,A\n2027-01-03,€6,B\n2027-01-03,$7,C',
+    'Date,Amount,Note,Currency\n2027-01-03,5,A,USD\n2027-01-03,6,B,EUR\n2027-01-03,7,C,USD',
+  ])('points out a row in another currency in %j', async content => {
+    expect((await previewCsv(content)).adjusted).toEqual([
+      {
+        source: 'Row 3: B',
+        reason: expect.stringContaining('another currency'),
+      },
+    ]);
+  });
+
+  it('gives records that pass the schemas for any cells', async () => {
+    const text = fc.string({ unit: 'binary', maxLength: 250, size: 'max' });
+    const amount = fc.stringMatching(/^[$(-]?\d{1,9}([.,]\d{1,2})?$/);
+    await fc.assert(
+      fc.asyncProperty(amount, text, text, async (...cells) => {
+        const quotedCells = cells.map(cell => `"${cell.replace(/"/g, '""')}"`);
+        const { expenses, expenseCategories } = await previewCsv(
+          `Date,Amount,Category,Note\n2027-01-03,${quotedCells.join()}`,
+        );
+        expect(v.is(v.array(expenseSchema), expenses)).toBe(true);
+        expect(v.is(v.array(expenseCategorySchema), expenseCategories)).toBe(
+          true,
+        );
+      }),
+      { seed: 8 },
+    );
+  });
+
+  it('reports rising progress up to 1', async () => {
+    const ratios: number[] = [];
+
+    await previewCsv(`Date,Amount\n${'2027-01-03,5\n'.repeat(5000)}`, {
+      onProgress: ratio => ratios.push(ratio),
+    });
+
+    expect(ratios).toEqual([0.25, 0.5, 0.75, 1]);
+  });
+});
+
+describe('importing again', () => {
+  async function importSample() {
+    const { expenses, categories } = await previewCsv(SAMPLE);
+    return { expenses, expenseCategories: categories };
+  }
+
+  it.each([
+    ['the same file', SAMPLE, {}],
+    ['a differently saved copy', SAMPLE.replace(/,(\d)/g, ',$$$1'), {}],
+    ['the same file under another mapping', SAMPLE, { note: null }],
+  ])('adds nothing for %s', async (_case, content, columns) => {
+    const { rows, skipped, expenseCategories } = await previewCsv(content, {
+      data: await importSample(),
+      columns,
+    });
+
+    expect([rows, expenseCategories]).toEqual([[], []]);
+    expect(skipped.map(({ reason }) => reason)).toEqual(
+      Array(5).fill('Already in Ringleaf'),
+    );
+  });
+
+  it('adds nothing after the imported expenses were edited', async () => {
+    const data = await importSample();
+    data.expenses = data.expenses.map(expense => ({ ...expense, amount: 1 }));
+
+    expect((await previewCsv(SAMPLE, { data })).rows).toEqual([]);
+  });
+
+  it('matches a typed expense with only one of two identical rows', async () => {
+    const typedExpense = buildExpense({
+      date: '2027-01-03',
+      amount: 420,
+      note: 'Café au lait',
+    });
+
+    const { rows } = await previewCsv(SAMPLE, {
+      data: { expenses: [typedExpense] },
+    });
+
+    expect(rows.map(([, amount]) => amount)).toEqual([420, 123456, 1999, 4500]);
+  });
+});
+
+describe('rejected files', () => {
+  it.each([
+    ['an empty file', '\n\n', 'This file is empty'],
+    ['a header alone', 'Date,Amount\n', 'column names but no rows'],
+    ['prose', 'Dear diary\nIt rained', 'No table was found'],
+    [
+      'an open quote',
+      SAMPLE.replace('Train', '"Train'),
+      'Row 6 has a quotation mark',
+    ],
+    [
+      'too many rows',
+      `Date,Amount\n${'1,5\n'.repeat(100_001)}`,
+      'more than 100,000 rows',
+    ],
+    ['too many columns', 'a,'.repeat(101), 'more than 100 columns'],
+  ])('names the cause for %s', async (_case, content, expected) => {
+    await expect(planCsv(content)).rejects.toThrow(expected);
+  });
+
+  it('refuses a category column of distinct values', async () => {
+    const rows = Array.from(
+      { length: 201 },
+      (_, index) => `2027-01-03,5,Shop ${index}`,
+    );
+
+    expect(
+      await planCsv(`Date,Amount,Category\n${rows.join('\n')}`),
+    ).toMatchObject({
+      status: 'incomplete',
+      instruction: expect.stringContaining('201 categories'),
+    });
+  });
+});

@@ -1,0 +1,60 @@
+import { MAX_CATEGORY_NAME_LENGTH } from '../fieldSchemas';
+import { shortenText } from './importText';
+import { memoize } from './memoize';
+
+interface NamedCategory {
+  id: string;
+  name: string;
+}
+
+interface CategoryResolver<T> {
+  /** Returns the category called `name`, creating it on first use. `name` must not be blank. */
+  resolveCategory: (name: string) => T;
+  /** Returns the created categories that `records` refer to. */
+  getNewCategories: (records: readonly { categoryId: string | null }[]) => T[];
+}
+
+/** Ignores case, character width, spacing and a final full stop. */
+function getLooseName(name: string): string {
+  return name
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/\s|\.$/g, '');
+}
+
+/** `createCategory` receives the new name and every category so far. */
+export function createCategoryResolver<T extends NamedCategory>(
+  categories: readonly T[],
+  createCategory: (name: string, categories: readonly T[]) => T,
+): CategoryResolver<T> {
+  const allCategories = [...categories];
+  const byName = new Map(categories.map(entry => [entry.name, entry]));
+  const byLooseName = new Map(
+    categories.map(entry => [getLooseName(entry.name), entry]),
+  );
+
+  function findOrCreateCategory(text: string): T {
+    const name = shortenText(
+      text.replace(/\s+/g, ' '),
+      MAX_CATEGORY_NAME_LENGTH,
+    );
+    const looseName = getLooseName(name);
+    let category = byName.get(text) ?? byLooseName.get(looseName);
+    if (!category) {
+      category = createCategory(name, allCategories);
+      allCategories.push(category);
+      byLooseName.set(looseName, category);
+    }
+    return category;
+  }
+
+  return {
+    resolveCategory: memoize(findOrCreateCategory),
+    getNewCategories: records => {
+      const usedIds = new Set(records.map(({ categoryId }) => categoryId));
+      return allCategories
+        .slice(categories.length)
+        .filter(({ id }) => usedIds.has(id));
+    },
+  };
+}

@@ -1,0 +1,111 @@
+import type { CsvRow } from '../csv/readCsv';
+import { hasDate, readDateCell, readDateSpelling } from '../dateSpellings';
+import { isAmountText } from './amountCells';
+import {
+  CURRENCY_HEADER_NAMES,
+  foldHeader,
+  HEADER_NAMES,
+  isIncomeWord,
+  isSpendingWord,
+} from './columnVocabulary';
+
+/** `direction` is a column that says whether a row is income or spending. */
+export type ExpenseField = keyof typeof HEADER_NAMES | 'direction';
+
+/** The column index of each field, or null if the file does not have it. */
+export type ColumnMapping = Record<ExpenseField, number | null>;
+
+const SAMPLE_ROW_COUNT = 200;
+const MAX_HEADER_LENGTH = 80;
+
+export function isDateText(text: string): boolean {
+  return hasDate(readDateSpelling(text));
+}
+
+function foldHeaders(headers: readonly string[]): string[] {
+  return headers.map(header =>
+    header.length > MAX_HEADER_LENGTH ? '' : foldHeader(header),
+  );
+}
+
+/** Returns the indexes of the headers that equal one of `names`, then of those that contain one. */
+function findNamedColumns(foldedHeaders: string[], names: string[]): number[] {
+  const paddedHeaders = foldedHeaders.map(header => ` ${header} `);
+  const indexes = [...foldedHeaders.keys()];
+  const equalIndexes = names.flatMap(name =>
+    indexes.filter(index => foldedHeaders[index] === name),
+  );
+  const containingIndexes = names.flatMap(name =>
+    indexes.filter(index => paddedHeaders[index]?.includes(` ${name} `)),
+  );
+  return [...equalIndexes, ...containingIndexes];
+}
+
+/** Returns how many distinct columns `cells` names, if read as a header. */
+export function countNamedFields(cells: readonly string[]): number {
+  const foldedHeaders = foldHeaders(cells);
+  const indexes = Object.values(HEADER_NAMES).flatMap(
+    names => findNamedColumns(foldedHeaders, names)[0] ?? [],
+  );
+  return new Set(indexes).size;
+}
+
+/** Returns the index of the column that names each row's currency, or null. */
+export function findCurrencyColumn(headers: readonly string[]): number | null {
+  return (
+    findNamedColumns(foldHeaders(headers), CURRENCY_HEADER_NAMES)[0] ?? null
+  );
+}
+
+function isMostly(cells: string[], isMatch: (cell: string) => boolean) {
+  return cells.filter(isMatch).length * 2 > cells.length;
+}
+
+/** Matches fields to columns by header, and a date or amount by content if only one column fits. */
+export function matchColumns(
+  headers: readonly string[],
+  rows: readonly CsvRow[],
+): ColumnMapping {
+  const foldedHeaders = foldHeaders(headers);
+  const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT);
+  const freeIndexes = new Set(headers.keys());
+
+  function getSample(index: number): string[] {
+    return sampleRows.map(({ cells }) => cells[index] ?? '').filter(Boolean);
+  }
+
+  function findByHeader(names: string[], isMatch: (cell: string) => boolean) {
+    const indexes = findNamedColumns(foldedHeaders, names).filter(index =>
+      freeIndexes.has(index),
+    );
+    return indexes.find(index => getSample(index).some(isMatch)) ?? indexes[0];
+  }
+
+  function findByContent(isMatch: (sample: string[]) => boolean) {
+    const indexes = [...freeIndexes].filter(index => isMatch(getSample(index)));
+    return indexes.length === 1 ? indexes[0] : undefined;
+  }
+
+  function claimColumn(index: number | undefined): number | null {
+    return index !== undefined && freeIndexes.delete(index) ? index : null;
+  }
+
+  const date = claimColumn(
+    findByHeader(HEADER_NAMES.date, cell => hasDate(readDateCell(cell))) ??
+      findByContent(sample => isMostly(sample, isDateText)),
+  );
+  const amount = claimColumn(
+    findByHeader(HEADER_NAMES.amount, isAmountText) ??
+      findByContent(sample => isMostly(sample, isAmountText)),
+  );
+  const category = claimColumn(findByHeader(HEADER_NAMES.category, Boolean));
+  const note = claimColumn(findByHeader(HEADER_NAMES.note, Boolean));
+  const direction = claimColumn(
+    findByContent(
+      sample =>
+        sample.some(isSpendingWord) &&
+        isMostly(sample, cell => isSpendingWord(cell) || isIncomeWord(cell)),
+    ),
+  );
+  return { date, amount, category, note, direction };
+}

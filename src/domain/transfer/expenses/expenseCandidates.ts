@@ -1,0 +1,74 @@
+import { getCurrentTimestamp } from '../../../utils/dates';
+import { MAX_EXPENSE_NOTE_LENGTH, type Expense } from '../../expenses/schemas';
+import { getPossibleDates } from '../dateSpellings';
+import type { ImportCandidate, ImportRemark } from '../importReport';
+import { shortenText } from '../importText';
+import { findMostCommon } from '../mostCommon';
+import { parseMagnitude } from './amountCells';
+import type { FileConventions } from './conventions';
+import {
+  createRowRemark,
+  DATE_REASON,
+  describeRow,
+  INCOME_REASON,
+  type ExpenseRow,
+} from './expenseRows';
+
+const AMOUNT_REASON =
+  "The amount isn't a number below 100 million with up to two decimals";
+const CURRENCY_REASON =
+  "In another currency than most rows. The amount isn't converted";
+const SHORTENED_REASON = `The note is shortened to ${MAX_EXPENSE_NOTE_LENGTH} characters`;
+
+/** In a file that mixes orders, a date that has one possible meaning keeps it. */
+function getOnlyDate({ dateReadings }: ExpenseRow) {
+  const dates = getPossibleDates(dateReadings);
+  return dates.length === 1 ? dates[0] : undefined;
+}
+
+function findUsualCurrency(rows: readonly ExpenseRow[]): string | undefined {
+  return findMostCommon(rows.map(({ currency }) => currency).filter(Boolean));
+}
+
+/** Returns a function that gives the expense of one of `rows`, or the reason to skip it. */
+export function createCandidateBuilder(
+  rows: readonly ExpenseRow[],
+  { dateOrder, decimalSeparator, spendingSign }: FileConventions,
+  getCategoryId: (name: string) => string,
+): (row: ExpenseRow) => ImportCandidate<Expense> | ImportRemark {
+  const createdAt = getCurrentTimestamp();
+  const usualCurrency = findUsualCurrency(rows);
+
+  function listAdjustments(row: ExpenseRow, note: string): string[] {
+    const adjustments = note === row.note ? [] : [SHORTENED_REASON];
+    return row.currency === '' || row.currency === usualCurrency
+      ? adjustments
+      : [...adjustments, CURRENCY_REASON];
+  }
+
+  return row => {
+    const { id, rowNumber, dateReadings, amountText, amountCell } = row;
+    const date = dateReadings[dateOrder] ?? getOnlyDate(row);
+    const amount = parseMagnitude(amountCell.magnitude, decimalSeparator);
+    if (date === undefined) {
+      return createRowRemark(rowNumber, row.dateText, DATE_REASON);
+    }
+    if (amount === undefined) {
+      return createRowRemark(rowNumber, amountText, AMOUNT_REASON);
+    }
+    if (amount === 0) {
+      return createRowRemark(rowNumber, row.note, 'The amount is zero');
+    }
+    const source = describeRow(rowNumber, row.note || amountText);
+    if (amountCell.sign !== spendingSign) {
+      return { source, reason: INCOME_REASON };
+    }
+    const categoryId = getCategoryId(row.categoryName);
+    const note = shortenText(row.note, MAX_EXPENSE_NOTE_LENGTH);
+    return {
+      record: { id, amount, categoryId, date, note, createdAt },
+      source,
+      adjustments: listAdjustments(row, note),
+    };
+  };
+}

@@ -1,0 +1,112 @@
+import { unescapeFormula } from '../csv/formulaEscaping';
+import type { CsvRow } from '../csv/readCsv';
+import { hasDate, readDateCell, type DateReadings } from '../dateSpellings';
+import { createIdDeriver } from '../duplicates';
+import type { ImportRemark } from '../importReport';
+import { toQuote } from '../importText';
+import { memoize } from '../memoize';
+import { readAmountCell, type AmountCell } from './amountCells';
+import { findCurrencyColumn, type ColumnMapping } from './columnMatching';
+import { isIncomeWord } from './columnVocabulary';
+import type { ExpenseTable } from './expenseTable';
+
+/** A row with a date and an amount, before the file's date order and number style are applied. */
+export interface ExpenseRow {
+  id: string;
+  rowNumber: number;
+  dateText: string;
+  dateReadings: DateReadings;
+  amountText: string;
+  amountCell: AmountCell;
+  /** The symbol or code that the row gives, or an empty string. */
+  currency: string;
+  categoryName: string;
+  note: string;
+}
+
+export const INCOME_REASON = 'Income, not spending';
+export const DATE_REASON = "The date can't be read";
+
+/** Control characters other than tab and line feed, such as the NULs that pad fixed-width exports. */
+const CONTROL_CHARACTERS = /[^\t\n -~\u00a0-\uffff]/g;
+
+/** Names a row for the user, quoting `text` from it. */
+export function describeRow(rowNumber: number, text: string): string {
+  const quote = text && `: ${toQuote(text)}`;
+  return `Row ${rowNumber}${quote}`;
+}
+
+export function createRowRemark(
+  rowNumber: number,
+  text: string,
+  reason: string,
+): ImportRemark {
+  return { source: describeRow(rowNumber, text), reason };
+}
+
+export function cleanCellText(text: string): string {
+  return text.replace(CONTROL_CHARACTERS, '').trim();
+}
+
+function getCell(cells: string[], index: number | null): string {
+  return index === null ? '' : (cells[index] ?? '');
+}
+
+/** Returns a function that reads the rows of `table` in order, or says why a row is skipped. */
+export function createRowReader(
+  table: ExpenseTable,
+  columns: ColumnMapping,
+): (row: CsvRow) => ExpenseRow | ImportRemark {
+  const deriveId = createIdDeriver();
+  const readDate = memoize(readDateCell);
+  const readText = memoize(text => cleanCellText(unescapeFormula(text)));
+  const currencyColumn = findCurrencyColumn(table.headers);
+  const columnCount = table.headers.length;
+
+  function hasExtraCells(cells: string[]): boolean {
+    return (
+      cells.length > columnCount &&
+      (cells.length > table.cellCount || cells.slice(columnCount).some(Boolean))
+    );
+  }
+
+  return ({ rowNumber, cells }) => {
+    const dateText = getCell(cells, columns.date);
+    const amountText = getCell(cells, columns.amount);
+    const note = readText(getCell(cells, columns.note));
+    const dateReadings = readDate(dateText);
+    const amountCell = readAmountCell(amountText);
+
+    if (hasExtraCells(cells)) {
+      const reason =
+        'More cells than columns. Put quotes around text or amounts that contain the separator';
+      return createRowRemark(rowNumber, cells.join(' '), reason);
+    }
+    if (!hasDate(dateReadings)) {
+      return dateText
+        ? createRowRemark(rowNumber, dateText, DATE_REASON)
+        : createRowRemark(rowNumber, note || amountText, 'No date');
+    }
+    if (amountText === '') {
+      return createRowRemark(rowNumber, note, 'No amount');
+    }
+    if (
+      amountCell.isCredit ||
+      isIncomeWord(getCell(cells, columns.direction))
+    ) {
+      return createRowRemark(rowNumber, note || amountText, INCOME_REASON);
+    }
+    return {
+      // The id ignores the column mapping, so that a second import matches under any mapping.
+      id: deriveId(cells.join('\t')),
+      rowNumber,
+      dateText,
+      dateReadings,
+      amountText,
+      amountCell,
+      currency: amountCell.currency || getCell(cells, currencyColumn),
+      categoryName: readText(getCell(cells, columns.category)),
+      note,
+    };
+  };
+}

@@ -1,0 +1,113 @@
+import { createId } from '../../../utils/id';
+import { findRecord } from '../../../utils/records';
+import { formatCount } from '../../../utils/text';
+import type { AppData } from '../../appData';
+import type { Expense, ExpenseCategory } from '../../expenses/schemas';
+import { mapInBatches, scaleProgress } from '../batches';
+import { createCategoryResolver } from '../categoryResolver';
+import { isRemark, selectNewRecords, type ImportReport } from '../importReport';
+import { normalizeText } from '../importText';
+import { MAX_NEW_EXPENSE_CATEGORY_COUNT } from '../limits';
+import { memoize } from '../memoize';
+import type { ProgressListener } from '../types';
+import type { ColumnMapping } from './columnMatching';
+import {
+  findConventions,
+  type FileConventions,
+  type ImportQuestion,
+} from './conventions';
+import { createCandidateBuilder } from './expenseCandidates';
+import { cleanCellText, createRowReader, type ExpenseRow } from './expenseRows';
+import type { ExpenseTable } from './expenseTable';
+
+export type ExpenseRecords = Pick<AppData, 'expenses' | 'expenseCategories'>;
+
+export interface ExpenseImportChoices {
+  columns: ColumnMapping;
+  answers: Partial<FileConventions>;
+}
+
+export type ExpenseImportPlan = { questions: ImportQuestion[] } & (
+  | { status: 'incomplete'; instruction: string }
+  | { status: 'ready'; additions: ExpenseRecords; report: ImportReport }
+);
+
+const BATCH_SIZE = 2500;
+const FALLBACK_CATEGORY = { id: 'other', name: 'Other' };
+const NEW_CATEGORY_ICON = 'shapes';
+
+/** Blank names resolve to the seeded category "Other", under whichever name it has now. */
+function createExpenseCategoryResolver(categories: readonly ExpenseCategory[]) {
+  const { resolveCategory, getNewCategories } = createCategoryResolver(
+    categories,
+    name => ({ id: createId(), name, icon: NEW_CATEGORY_ICON }),
+  );
+  const fallback =
+    findRecord(categories, FALLBACK_CATEGORY.id) ?? FALLBACK_CATEGORY;
+  return {
+    getCategoryId: (name: string) => resolveCategory(name || fallback.name).id,
+    getNewCategories,
+  };
+}
+
+/** Compares expenses as they would read back from an export. */
+function createContentKeyGetter(): (expense: Expense) => string {
+  const cleanNote = memoize(note => cleanCellText(normalizeText(note)));
+  return ({ date, amount, categoryId, note }) =>
+    `${date} ${amount} ${categoryId} ${cleanNote(note)}`;
+}
+
+/** Works out what importing `table` would add to `data`, or what the user must first decide. */
+export async function planExpenseImport(
+  table: ExpenseTable,
+  { columns, answers }: ExpenseImportChoices,
+  data: ExpenseRecords,
+  onProgress: ProgressListener,
+): Promise<ExpenseImportPlan> {
+  if (columns.date === null || columns.amount === null) {
+    const instruction = 'Choose the columns that hold the date and the amount.';
+    return { status: 'incomplete', questions: [], instruction };
+  }
+  const readResults = await mapInBatches(
+    table.rows,
+    BATCH_SIZE,
+    createRowReader(table, columns),
+    scaleProgress(onProgress, 0, 0.5),
+  );
+  const rows = readResults.filter(
+    (result): result is ExpenseRow => !isRemark(result),
+  );
+  const { questions, conventions } = findConventions(rows, answers);
+  if (!conventions) {
+    const instruction = 'Answer above to see what will be imported.';
+    return { status: 'incomplete', questions, instruction };
+  }
+
+  const { getCategoryId, getNewCategories } = createExpenseCategoryResolver(
+    data.expenseCategories,
+  );
+  const buildCandidate = createCandidateBuilder(
+    rows,
+    conventions,
+    getCategoryId,
+  );
+  const results = await mapInBatches(
+    readResults,
+    BATCH_SIZE,
+    result => (isRemark(result) ? result : buildCandidate(result)),
+    scaleProgress(onProgress, 0.5, 1),
+  );
+  const { records: expenses, report } = selectNewRecords(
+    results,
+    data.expenses,
+    createContentKeyGetter(),
+  );
+
+  const expenseCategories = getNewCategories(expenses);
+  if (expenseCategories.length > MAX_NEW_EXPENSE_CATEGORY_COUNT) {
+    const instruction = `This would add ${formatCount(expenseCategories.length, 'category', 'categories')}, and the limit is ${MAX_NEW_EXPENSE_CATEGORY_COUNT}. Choose another category column, or none.`;
+    return { status: 'incomplete', questions, instruction };
+  }
+  const additions = { expenses, expenseCategories };
+  return { status: 'ready', questions, additions, report };
+}

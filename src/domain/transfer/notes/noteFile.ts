@@ -1,0 +1,112 @@
+import { toSafeFileName } from '../../../utils/fileNames';
+import { formatCount, isSameName, isWithinLength } from '../../../utils/text';
+import {
+  MAX_NOTE_BODY_LENGTH,
+  MAX_NOTE_TITLE_LENGTH,
+  type Note,
+} from '../../notes/schemas';
+import type { ImportRemark } from '../importReport';
+import { decodeUtf8, normalizeText, shortenText, toQuote } from '../importText';
+import { formatFrontMatter, splitFrontMatter } from './frontMatter';
+import { readNoteFields } from './noteFields';
+
+export interface NoteFile {
+  /** The file's name, or its path inside an archive. */
+  path: string;
+  bytes: Uint8Array;
+  directoryName?: string;
+  modifiedAt?: string;
+}
+
+interface ParsedNote {
+  content: Omit<Note, 'id' | 'categoryId'>;
+  categoryName?: string;
+  /** What the import changes about the note, in the user's words. */
+  adjustments: string[];
+}
+
+export const TOO_LONG_REASON = `Longer than ${formatCount(MAX_NOTE_BODY_LENGTH, 'character')}`;
+const NOT_UTF8_REASON =
+  'Not UTF-8 text. Open it in a text editor and save it with the encoding “UTF-8”';
+
+/** Notion appends the page id to each file name. */
+const FILE_NAME_SUFFIX = /( [\da-f]{32})?\.\w+$/i;
+const FIRST_HEADING = /^#{1,3} +(.+)/;
+
+/** Removes what editors add or change on saving: line endings and outer blank lines. */
+export function normalizeBody(text: string): string {
+  return normalizeText(text)
+    .replace(/^\s*\n/, '')
+    .trimEnd();
+}
+
+/** Returns the file's name, or no title if the heading that opens `body` says the same. */
+function getTitleFromPath(path: string, body: string): string {
+  const fileName = path.slice(path.lastIndexOf('/') + 1);
+  const name = fileName.replace(FILE_NAME_SUFFIX, '').normalize().trim();
+  const heading = FIRST_HEADING.exec(body)?.[1] ?? '';
+  return isSameName(toSafeFileName(heading, ''), toSafeFileName(name, ''))
+    ? ''
+    : name;
+}
+
+export function formatNoteFile(note: Note, categoryName?: string): string {
+  const isVerbatim = note.body !== normalizeBody(note.body);
+  const frontMatter = formatFrontMatter({
+    title: note.title,
+    created: note.createdAt,
+    updated: note.updatedAt,
+    starred: note.starred,
+    category: categoryName,
+    verbatim: isVerbatim || undefined,
+  });
+  return frontMatter + (isVerbatim ? note.body : `\n${note.body}\n`);
+}
+
+/** Reads a Markdown or text file, or says why it is skipped. `now` dates a note that gives no date. */
+export function parseNoteFile(
+  { path, bytes, directoryName, modifiedAt }: NoteFile,
+  now: string,
+): ParsedNote | ImportRemark {
+  const text = decodeUtf8(bytes);
+  if (text === undefined) {
+    return { source: path, reason: NOT_UTF8_REASON };
+  }
+  if (text.trim() === '') {
+    return { source: path, reason: 'The file is empty' };
+  }
+  const frontMatter = splitFrontMatter(text);
+  const fields =
+    frontMatter?.fields &&
+    readNoteFields(frontMatter.fields, directoryName === undefined);
+  const content = frontMatter && fields ? frontMatter.content : text;
+  const body = fields?.isVerbatim ? content : normalizeBody(content);
+  if (!isWithinLength(body, MAX_NOTE_BODY_LENGTH)) {
+    return { source: path, reason: TOO_LONG_REASON };
+  }
+
+  const fullTitle = fields?.title ?? getTitleFromPath(path, body);
+  const title = shortenText(fullTitle, MAX_NOTE_TITLE_LENGTH);
+  const createdAt = fields?.createdAt ?? fields?.updatedAt ?? modifiedAt ?? now;
+  const updatedAt = fields?.updatedAt ?? createdAt;
+
+  const adjustments: string[] = [];
+  if (frontMatter && !fields) {
+    adjustments.push("The front matter isn't understood and stays in the text");
+  }
+  const omittedKeys = toQuote(fields?.omittedKeys.join(', ') ?? '');
+  if (omittedKeys) {
+    adjustments.push(`Front matter that isn't kept: ${omittedKeys}`);
+  }
+  if (title !== fullTitle) {
+    adjustments.push(
+      `The title is shortened to ${MAX_NOTE_TITLE_LENGTH} characters`,
+    );
+  }
+  const starred = fields?.starred ?? false;
+  return {
+    content: { title, body, starred, createdAt, updatedAt },
+    categoryName: fields?.categoryName ?? directoryName,
+    adjustments,
+  };
+}

@@ -1,0 +1,143 @@
+import { splitIntoBatches } from '../../../utils/batches';
+import { sumBy } from '../../../utils/records';
+import { formatCount } from '../../../utils/text';
+import { MAX_NOTE_BODY_LENGTH } from '../../notes/schemas';
+import { mapInBatches, scaleProgress } from '../batches';
+import { ImportRejection } from '../importRejection';
+import type { ImportRemark } from '../importReport';
+import {
+  formatMegabytes,
+  MAX_NOTES_BYTE_COUNT,
+  MAX_NOTES_ENTRY_COUNT,
+} from '../limits';
+import type { NamedBytes, ProgressListener } from '../types';
+import {
+  isArchive,
+  listArchive,
+  unpackEntries,
+  type ArchiveEntry,
+} from './noteArchive';
+import { TOO_LONG_REASON, type NoteFile } from './noteFile';
+
+interface Archive {
+  bytes: Uint8Array;
+  entries: ArchiveEntry[];
+}
+
+const NOTE_EXTENSION = /\.(md|markdown|txt)$/i;
+const HIDDEN_PATH = /(^|\/)\./;
+/** Four bytes a character, and as much again for front matter and CRLF. */
+const MAX_NOTE_BYTE_COUNT = MAX_NOTE_BODY_LENGTH * 8;
+/** Every pass reads the archive's whole directory, so their number is bounded. */
+const MAX_PASS_COUNT = 10;
+const MIN_PASS_ENTRY_COUNT = 250;
+
+function findSkipReason(path: string, byteCount: number): string | undefined {
+  if (HIDDEN_PATH.test(path)) {
+    return 'A hidden file, such as settings or the trash';
+  }
+  if (!NOTE_EXTENSION.test(path)) {
+    return 'Not a .md or .txt file';
+  }
+  if (path.includes('\ufffd')) {
+    return "The file's name isn't UTF-8. Unzip it first, then choose the file itself";
+  }
+  return byteCount > MAX_NOTE_BYTE_COUNT ? TOO_LONG_REASON : undefined;
+}
+
+/** Returns the entries that are notes, and appends the others to `skipped`. */
+function selectNoteEntries(
+  entries: ArchiveEntry[],
+  skipped: ImportRemark[],
+): ArchiveEntry[] {
+  const names = new Set<string>();
+  return entries.filter(({ name, path, byteCount }) => {
+    const reason = names.has(name)
+      ? 'The ZIP file has another file with this name'
+      : findSkipReason(path, byteCount);
+    if (reason) {
+      skipped.push({ source: path, reason });
+    } else {
+      names.add(name);
+    }
+    return !reason;
+  });
+}
+
+/** Returns 1 if one directory wraps the category directories, as when a whole directory is zipped. */
+function getRootDepth(entries: ArchiveEntry[]): number {
+  const paths = entries.map(({ path }) => path.split('/'));
+  const rootNames = new Set(paths.map(([rootName]) => rootName));
+  return rootNames.size === 1 && paths.some(parts => parts.length > 2) ? 1 : 0;
+}
+
+async function unpackNotes(
+  { bytes, entries }: Archive,
+  onProgress: ProgressListener,
+): Promise<NoteFile[]> {
+  const rootDepth = getRootDepth(entries);
+  const passEntryCount = Math.max(
+    MIN_PASS_ENTRY_COUNT,
+    Math.ceil(entries.length / MAX_PASS_COUNT),
+  );
+  const unpackPass = (passEntries: ArchiveEntry[]) => {
+    const files = unpackEntries(bytes, passEntries);
+    return passEntries.map(({ name, path, modifiedAt }) => ({
+      path,
+      bytes: files[name] ?? new Uint8Array(),
+      directoryName:
+        path.split('/').slice(rootDepth, -1).pop()?.trim() || undefined,
+      modifiedAt,
+    }));
+  };
+  const passes = splitIntoBatches(entries, passEntryCount);
+  return (await mapInBatches(passes, 1, unpackPass, onProgress)).flat();
+}
+
+/**
+ * Returns the note files among `files` and inside the archives among them.
+ * Throws `ImportRejection` before unpacking anything if they exceed a limit.
+ */
+export async function collectNoteFiles(
+  files: readonly NamedBytes[],
+  onProgress: ProgressListener,
+): Promise<{ noteFiles: NoteFile[]; skipped: ImportRemark[] }> {
+  const skipped: ImportRemark[] = [];
+  const archives: Archive[] = [];
+  let noteFiles: NoteFile[] = [];
+  let entryCount = 0;
+  for (const { name, bytes } of files) {
+    const isZipFile = /\.zip$/i.test(name) || isArchive(bytes);
+    const entries = isZipFile ? listArchive(bytes) : undefined;
+    entryCount += entries?.length ?? 1;
+    if (entryCount > MAX_NOTES_ENTRY_COUNT) {
+      throw new ImportRejection(
+        `That is more than ${formatCount(MAX_NOTES_ENTRY_COUNT, 'file')}. Import them in smaller groups.`,
+      );
+    }
+    const reason = findSkipReason(name, bytes.length);
+    if (entries) {
+      archives.push({ bytes, entries: selectNoteEntries(entries, skipped) });
+    } else if (reason) {
+      skipped.push({ source: name, reason });
+    } else {
+      noteFiles.push({ path: name, bytes });
+    }
+  }
+
+  const allEntries = archives.flatMap(({ entries }) => entries);
+  if (sumBy(allEntries, entry => entry.byteCount) > MAX_NOTES_BYTE_COUNT) {
+    throw new ImportRejection(
+      `These notes unpack to more than ${formatMegabytes(MAX_NOTES_BYTE_COUNT)}. Import them in smaller groups.`,
+    );
+  }
+  for (const [index, archive] of archives.entries()) {
+    const onArchiveProgress = scaleProgress(
+      onProgress,
+      index / archives.length,
+      (index + 1) / archives.length,
+    );
+    noteFiles = noteFiles.concat(await unpackNotes(archive, onArchiveProgress));
+  }
+  return { noteFiles, skipped };
+}
