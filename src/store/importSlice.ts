@@ -1,16 +1,38 @@
 import type { AppData } from '../domain/appData';
+import type { Identified } from '../utils/records';
 import type { AppStore } from './types';
 
+/** Imports only add: a record whose id is already in use is left out. */
 export interface ImportSlice {
   importNotes: (additions: Pick<AppData, 'notes' | 'noteCategories'>) => void;
+  importExpenses: (
+    additions: Pick<AppData, 'expenses' | 'expenseCategories'>,
+  ) => void;
+}
+
+function appendNewRecords<T extends Identified>(
+  records: readonly T[],
+  additions: readonly T[],
+): readonly T[] {
+  const ids = new Set(records.map(({ id }) => id));
+  const newRecords = additions.filter(({ id }) => !ids.has(id));
+  return newRecords.length > 0 ? records.concat(newRecords) : records;
 }
 
 export function createImportSlice({ setState }: AppStore): ImportSlice {
   return {
-    importNotes: additions =>
-      setState(({ notes, noteCategories }) => ({
-        notes: notes.concat(additions.notes),
-        noteCategories: noteCategories.concat(additions.noteCategories),
+    importNotes: ({ notes, noteCategories }) =>
+      setState(state => ({
+        notes: appendNewRecords(state.notes, notes),
+        noteCategories: appendNewRecords(state.noteCategories, noteCategories),
+      })),
+    importExpenses: ({ expenses, expenseCategories }) =>
+      setState(state => ({
+        expenses: appendNewRecords(state.expenses, expenses),
+        expenseCategories: appendNewRecords(
+          state.expenseCategories,
+          expenseCategories,
+        ),
       })),
   };
 }

@@ -1,0 +1,52 @@
+import AppText from '../../../components/display/AppText';
+import { useMoneyFormat } from '../../../context/MoneyFormatContext';
+import { useAppStore } from '../../../context/StoreContext';
+import type { ExpenseRecords } from '../../../domain/transfer/expenses/planExpenseImport';
+import type { ImportReport } from '../../../domain/transfer/importReport';
+import { formatDate } from '../../../utils/dates';
+import { findRecord } from '../../../utils/records';
+import ImportPreview from './ImportPreview';
+import PreviewRow from './PreviewRow';
+
+const MAX_AMOUNT_SCALE = 1.5;
+
+interface ExpenseImportPreviewProps {
+  additions: ExpenseRecords;
+  report: ImportReport;
+}
+
+export default function ExpenseImportPreview({
+  additions,
+  report,
+}: ExpenseImportPreviewProps) {
+  const { formatExact } = useMoneyFormat();
+  const existingCategories = useAppStore(state => state.expenseCategories);
+  const categories = [...existingCategories, ...additions.expenseCategories];
+  return (
+    <ImportPreview
+      records={additions.expenses}
+      newCategories={additions.expenseCategories}
+      report={report}
+      renderRecord={({ id, note, date, amount, categoryId }) => {
+        const categoryName = findRecord(categories, categoryId)?.name ?? '';
+        const day = formatDate(date, 'MMM D, YYYY');
+        return (
+          <PreviewRow
+            key={id}
+            title={note || categoryName}
+            details={note ? `${day} · ${categoryName}` : day}
+            trailing={
+              <AppText
+                variant="itemTitle"
+                isTabular
+                maxScale={MAX_AMOUNT_SCALE}
+              >
+                {formatExact(amount)}
+              </AppText>
+            }
+          />
+        );
+      }}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import styled from 'styled-components/native';
+import AppText from '../../../components/display/AppText';
+import type {
+  FileConventions,
+  ImportQuestion,
+} from '../../../domain/transfer/expenses/conventions';
+import { spacing } from '../../../theme/tokens';
+import DividedGroup from '../DividedGroup';
+import ChoiceRow from './ChoiceRow';
+
+interface QuestionGroupProps {
+  question: ImportQuestion;
+  answers: Partial<FileConventions>;
+  onAnswer: (answer: Partial<FileConventions>) => void;
+}
+
+export default function QuestionGroup({
+  question: { convention, prompt, options },
+  answers,
+  onAnswer,
+}: QuestionGroupProps) {
+  return (
+    <Container>
+      <AppText role="heading" variant="itemTitle">
+        {prompt}
+      </AppText>
+      <DividedGroup role="radiogroup" aria-label={prompt}>
+        {options.map(({ label, example, answer }) => (
+          <ChoiceRow
+            key={label}
+            label={label}
+            example={example}
+            isChecked={answer[convention] === answers[convention]}
+            onPress={() => onAnswer(answer)}
+          />
+        ))}
+      </DividedGroup>
+    </Container>
+  );
+}
+
+const Container = styled.View`
+  gap: ${spacing.sm}px;
+`;

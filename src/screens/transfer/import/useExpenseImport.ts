@@ -1,0 +1,59 @@
+import { useCallback, useRef, useState } from 'react';
+import { useServices } from '../../../context/ServicesContext';
+import { useStoreApi } from '../../../context/StoreContext';
+import { scaleProgress } from '../../../domain/transfer/batches';
+import type { ColumnMapping } from '../../../domain/transfer/expenses/columnMatching';
+import type { FileConventions } from '../../../domain/transfer/expenses/conventions';
+import {
+  readExpenseTable,
+  type ExpenseTable,
+} from '../../../domain/transfer/expenses/expenseTable';
+import { planExpenseImport } from '../../../domain/transfer/expenses/planExpenseImport';
+import { MAX_CSV_BYTE_COUNT } from '../../../domain/transfer/limits';
+import type { ProgressListener } from '../../../domain/transfer/types';
+import type { PickedFile } from '../../../services/types';
+import { useProgressTask } from '../useProgressTask';
+import { readImportFiles } from './readImportFiles';
+
+const READING_SHARE = 0.1;
+
+/** Reads the one CSV file in `files`, and plans its import again after each correction or answer. */
+export function useExpenseImport(files: readonly PickedFile[]) {
+  const services = useServices();
+  const store = useStoreApi();
+  const tableRef = useRef<ExpenseTable>(undefined);
+  const [chosenColumns, setChosenColumns] = useState<ColumnMapping>();
+  const [answers, setAnswers] = useState<Partial<FileConventions>>({});
+
+  const planImport = useCallback(
+    async (onProgress: ProgressListener) => {
+      if (!tableRef.current) {
+        const [file] = await readImportFiles(
+          services,
+          files,
+          MAX_CSV_BYTE_COUNT,
+          scaleProgress(onProgress, 0, READING_SHARE),
+        );
+        tableRef.current = readExpenseTable(file?.bytes ?? new Uint8Array());
+      }
+      const table = tableRef.current;
+      const columns = chosenColumns ?? table.matchedColumns;
+      const plan = await planExpenseImport(
+        table,
+        { columns, answers },
+        store.getState(),
+        scaleProgress(onProgress, READING_SHARE, 1),
+      );
+      return { table, columns, plan };
+    },
+    [services, files, store, chosenColumns, answers],
+  );
+
+  return {
+    task: useProgressTask(planImport),
+    answers,
+    setColumns: setChosenColumns,
+    addAnswer: (answer: Partial<FileConventions>) =>
+      setAnswers({ ...answers, ...answer }),
+  };
+}
