@@ -138,7 +138,8 @@ const appDataArbitrary = fc
         note,
         frequency: fc.constantFrom(...FREQUENCIES),
         startDate: date,
-        generatedThrough: date,
+        // No occurrence is due, so the restore adds no expense.
+        generatedThrough: fc.constantFrom('2200-01-01', '9999-12-31'),
         createdAt: timestamp,
       }),
     ),

@@ -185,7 +185,7 @@ describe('write order', () => {
   ])(
     'stores generatedThrough only after its occurrences when call %i is interrupted',
     async (callIndex, expenseCount, generatedThrough) => {
-      const rule = buildRecurringExpense();
+      const rule = buildRecurringExpense({ startDate: '2077-01-01' });
       const { storage, store, flushWrites } = await launchWith({
         recurringExpenses: [rule],
       });
@@ -204,7 +204,7 @@ describe('write order', () => {
   );
 
   it('does not remove an occurrence while its generatedThrough is unwritten', async () => {
-    const rule = buildRecurringExpense({ id: 'rent' });
+    const rule = buildRecurringExpense({ id: 'rent', startDate: '2077-01-01' });
     const { storage, store, flushWrites } = await launchWith({
       recurringExpenses: [rule],
     });

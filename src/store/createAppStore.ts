@@ -6,6 +6,7 @@ import { createCalendarSlice } from './calendarSlice';
 import { createExpensesSlice } from './expensesSlice';
 import { createImportSlice } from './importSlice';
 import { createNotesSlice } from './notesSlice';
+import { createRecurringExpensesSlice } from './recurringExpensesSlice';
 import { createSettingsSlice } from './settingsSlice';
 import { createStorageSlice } from './storageSlice';
 import type { AppStore, StoreState } from './types';
@@ -19,6 +20,7 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
     ...createExpensesSlice(store),
     ...createImportSlice(store),
     ...createNotesSlice(store),
+    ...createRecurringExpensesSlice(store),
     ...createSettingsSlice(store),
     ...createStorageSlice(store, storage),
   }));

@@ -5,6 +5,7 @@ import type { CalendarSlice } from './calendarSlice';
 import type { ExpensesSlice } from './expensesSlice';
 import type { ImportSlice } from './importSlice';
 import type { NotesSlice } from './notesSlice';
+import type { RecurringExpensesSlice } from './recurringExpensesSlice';
 import type { SettingsSlice } from './settingsSlice';
 import type { StorageSlice } from './storageSlice';
 
@@ -14,6 +15,7 @@ export type StoreState = AppData &
   ExpensesSlice &
   ImportSlice &
   NotesSlice &
+  RecurringExpensesSlice &
   SettingsSlice &
   StorageSlice;
 

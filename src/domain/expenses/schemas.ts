@@ -4,6 +4,7 @@ import {
   createTextSchema,
   idSchema,
   isoDateSchema,
+  MAX_IDENTIFIER_LENGTH,
   positiveAmountSchema,
   timestampSchema,
 } from '../fieldSchemas';
@@ -23,7 +24,7 @@ export const expenseSchema = v.object({
 export const expenseCategorySchema = v.object({
   id: idSchema,
   name: categoryNameSchema,
-  icon: v.string(),
+  icon: v.pipe(v.string(), v.maxLength(MAX_IDENTIFIER_LENGTH)),
 });
 
 export const monthlyGoalSchema = v.object({

@@ -1,10 +1,59 @@
-import StackHeader from '../../../components/layout/StackHeader';
+import Plus from 'lucide-react-native/icons/plus';
+import { Fragment, useMemo } from 'react';
+import IconButton from '../../../components/controls/IconButton';
+import ListRow from '../../../components/controls/ListRow';
+import IconTile from '../../../components/display/IconTile';
+import Divider from '../../../components/layout/Divider';
+import RowGroup from '../../../components/layout/RowGroup';
 import Screen from '../../../components/layout/Screen';
+import ScrollBody from '../../../components/layout/ScrollBody';
+import StackHeader from '../../../components/layout/StackHeader';
+import { useOverlays } from '../../../components/overlays/OverlayContext';
+import { useAppStore } from '../../../context/StoreContext';
+import { groupBy } from '../../../utils/records';
+import { formatCount } from '../../../utils/text';
+import ExpenseCategorySheet from './ExpenseCategorySheet';
+import { useStyledCategories } from './useStyledCategories';
 
 export default function ExpenseCategoriesScreen() {
+  const { openSheet } = useOverlays();
+  const categories = useStyledCategories();
+  const expenses = useAppStore(state => state.expenses);
+  const expensesByCategory = useMemo(
+    () => groupBy(expenses, ({ categoryId }) => categoryId),
+    [expenses],
+  );
   return (
     <Screen>
-      <StackHeader title="ExpenseCategories" />
+      <StackHeader title="Expense categories">
+        <IconButton
+          label="Add category"
+          icon={Plus}
+          color="primary"
+          onPress={() => openSheet(<ExpenseCategorySheet />)}
+        />
+      </StackHeader>
+      <ScrollBody>
+        <RowGroup>
+          {categories.map(({ id, name, icon, color, record }, index) => (
+            <Fragment key={id}>
+              {index > 0 && <Divider />}
+              <ListRow
+                title={name}
+                subtitle={formatCount(
+                  expensesByCategory.get(id)?.length ?? 0,
+                  'expense',
+                )}
+                leading={<IconTile icon={icon} color={color} />}
+                hasChevron
+                onPress={() =>
+                  openSheet(<ExpenseCategorySheet category={record} />)
+                }
+              />
+            </Fragment>
+          ))}
+        </RowGroup>
+      </ScrollBody>
     </Screen>
   );
 }

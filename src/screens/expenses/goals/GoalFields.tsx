@@ -1,0 +1,85 @@
+import styled from 'styled-components/native';
+import AppText from '../../../components/display/AppText';
+import IconTile from '../../../components/display/IconTile';
+import AmountField from '../../../components/fields/AmountField';
+import Field from '../../../components/fields/Field';
+import { DEFAULT_MONTH } from '../../../domain/expenses/goals';
+import { sizes, spacing } from '../../../theme/tokens';
+import { useLayout } from '../../../theme/useLayout';
+import type { StyledCategory } from '../categories/useStyledCategories';
+import type { useGoalsForm } from './useGoalsForm';
+
+/** Fits the largest amount and a one-character symbol, at a font scale of 1. */
+const AMOUNT_FIELD_WIDTH = 168;
+/** Below this `textWidth`, a category's field moves under its name. */
+const MIN_INLINE_TEXT_WIDTH = 320;
+
+interface GoalFieldsProps {
+  form: ReturnType<typeof useGoalsForm>;
+  /** A month key, or `DEFAULT_MONTH`. */
+  month: string;
+  categories: readonly StyledCategory[];
+  autoFocus: boolean;
+}
+
+export default function GoalFields({
+  form,
+  month,
+  categories,
+  autoFocus,
+}: GoalFieldsProps) {
+  const isStacked = useLayout().textWidth < MIN_INLINE_TEXT_WIDTH;
+
+  function getFieldProps(categoryId: string | null) {
+    return {
+      value: form.getText({ month, categoryId }),
+      onChangeText: (text: string) => form.setText({ month, categoryId }, text),
+      placeholder: form.getText({ month: DEFAULT_MONTH, categoryId }) || 'None',
+    };
+  }
+
+  return (
+    <>
+      <AmountField
+        {...getFieldProps(null)}
+        label="Overall goal"
+        autoFocus={autoFocus}
+      />
+      <Field label="By category">
+        {categories.map(({ id, name, icon, color }) => (
+          <Row key={id} $isStacked={isStacked}>
+            <Subject>
+              <IconTile icon={icon} color={color} />
+              <Name font="medium">{name}</Name>
+            </Subject>
+            <AmountField
+              {...getFieldProps(id)}
+              label={`${name} goal`}
+              isLabelHidden
+              style={isStacked ? undefined : { width: AMOUNT_FIELD_WIDTH }}
+            />
+          </Row>
+        ))}
+      </Field>
+    </>
+  );
+}
+
+const Row = styled.View<{ $isStacked: boolean }>`
+  flex-direction: ${({ $isStacked }) => ($isStacked ? 'column' : 'row')};
+  align-items: ${({ $isStacked }) => ($isStacked ? 'stretch' : 'flex-start')};
+  justify-content: space-between;
+  column-gap: ${spacing.md}px;
+`;
+
+const Subject = styled.View`
+  flex-shrink: 1;
+  flex-direction: row;
+  align-items: center;
+  gap: ${spacing.md}px;
+  min-height: ${sizes.button}px;
+`;
+
+const Name = styled(AppText)`
+  flex-shrink: 1;
+`;

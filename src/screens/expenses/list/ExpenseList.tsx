@@ -1,0 +1,117 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import {
+  listDayEntries,
+  type DayEntry,
+} from '../../../domain/expenses/dayEntries';
+import type { Expense } from '../../../domain/expenses/schemas';
+import { PAGE_GUTTER } from '../../../theme/tokens';
+import { useLayout } from '../../../theme/useLayout';
+import { indexById } from '../../../utils/records';
+import { useStyledCategories } from '../categories/useStyledCategories';
+import DayHeader from './DayHeader';
+import ExpenseRow from './ExpenseRow';
+
+/** The list is laid out this many entries at a time, so its cost does not grow with `expenses`. */
+const PAGE_ENTRY_COUNT = 200;
+const END_REACHED_SCREEN_COUNT = 3;
+/** A row that is added at the top must appear, not stay above the viewport. */
+const KEEP_SCROLL_OFFSET = { disabled: true };
+
+interface ExpenseListProps {
+  /** In any order. */
+  expenses: readonly Expense[];
+  /** The month or the query. When it changes, the list returns to the top. */
+  contentKey: string;
+  bottomPadding: number;
+  header?: ReactElement;
+  footer?: ReactElement;
+}
+
+function getEntryKey(entry: DayEntry): string {
+  return entry.kind === 'day' ? `day/${entry.date}` : entry.expense.id;
+}
+
+function getEntryKind(entry: DayEntry): string {
+  return entry.kind;
+}
+
+/** A virtualised list of expenses grouped by day. One row at a time is swiped open. */
+export default function ExpenseList({
+  expenses,
+  contentKey,
+  bottomPadding,
+  header,
+  footer,
+}: ExpenseListProps) {
+  const { contentWidth } = useLayout();
+  const categories = useStyledCategories();
+  const listRef = useRef<FlashListRef<DayEntry>>(null);
+  const [openId, setOpenId] = useState<string | null>(null);
+  const [entryLimit, setEntryLimit] = useState(PAGE_ENTRY_COUNT);
+  const [previousKey, setPreviousKey] = useState(contentKey);
+  if (contentKey !== previousKey) {
+    setPreviousKey(contentKey);
+    setOpenId(null);
+    setEntryLimit(PAGE_ENTRY_COUNT);
+  }
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [contentKey]);
+
+  const categoriesById = useMemo(() => indexById(categories), [categories]);
+  const entries = useMemo(
+    () => listDayEntries(expenses, entryLimit),
+    [expenses, entryLimit],
+  );
+
+  function extendEntries() {
+    if (entries.length === entryLimit) {
+      setEntryLimit(entryLimit + PAGE_ENTRY_COUNT);
+    }
+  }
+
+  function renderEntry({ item: entry }: { item: DayEntry }) {
+    if (entry.kind === 'day') {
+      return (
+        <DayHeader date={entry.date} total={entry.total} width={contentWidth} />
+      );
+    }
+    const { expense, isFirst, isLast } = entry;
+    const category = categoriesById.get(expense.categoryId);
+    return category ? (
+      <ExpenseRow
+        expense={expense}
+        category={category}
+        isFirst={isFirst}
+        isLast={isLast}
+        width={contentWidth}
+        isOpen={expense.id === openId}
+        onOpenIdChange={setOpenId}
+      />
+    ) : null;
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={entries}
+      renderItem={renderEntry}
+      keyExtractor={getEntryKey}
+      getItemType={getEntryKind}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      onScroll={() => setOpenId(null)}
+      onEndReached={extendEntries}
+      onEndReachedThreshold={END_REACHED_SCREEN_COUNT}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{
+        paddingHorizontal: PAGE_GUTTER,
+        paddingBottom: bottomPadding,
+      }}
+    />
+  );
+}
