@@ -27,7 +27,11 @@ export default function SwipeActionButton({
   return (
     <Target label={label} onPress={onPress} style={{ backgroundColor }}>
       <AppIcon icon={icon} color={colors[contentToken]} />
-      <AppText variant="caption" color={contentToken} maxScale={MAX_LABEL_SCALE}>
+      <AppText
+        variant="caption"
+        color={contentToken}
+        maxScale={MAX_LABEL_SCALE}
+      >
         {label}
       </AppText>
     </Target>

@@ -52,7 +52,10 @@ export function findRuleOfExpense(
 }
 
 /** Returns the last date for which `rule` creates nothing more, once it is up to date. */
-export function getSettledDate(rule: RecurringExpense, today: IsoDate): IsoDate {
+export function getSettledDate(
+  rule: RecurringExpense,
+  today: IsoDate,
+): IsoDate {
   return rule.generatedThrough > today ? rule.generatedThrough : today;
 }
 

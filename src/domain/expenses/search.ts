@@ -54,7 +54,8 @@ export function searchExpenses(
     const { start, end } = getAmountRange(term, decimalSeparator);
     matches = matches.filter(
       ({ text, expense }) =>
-        text.includes(term) || (expense.amount >= start && expense.amount < end),
+        text.includes(term) ||
+        (expense.amount >= start && expense.amount < end),
     );
   }
   return matches.map(({ expense }) => expense);

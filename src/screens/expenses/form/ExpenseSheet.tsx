@@ -32,7 +32,10 @@ interface ExpenseSheetProps {
   initialFrequency?: Frequency | null;
 }
 
-export default function ExpenseSheet({ expense, initialFrequency = null }: ExpenseSheetProps) {
+export default function ExpenseSheet({
+  expense,
+  initialFrequency = null,
+}: ExpenseSheetProps) {
   const store = useStoreApi();
   const today = useAppStore(state => state.today);
   const { showToast } = useOverlays();
@@ -90,7 +93,9 @@ export default function ExpenseSheet({ expense, initialFrequency = null }: Expen
   return (
     <Sheet
       title={expense ? 'Edit expense' : 'New expense'}
-      isDirty={form.isDirty || date !== initialDate || frequency !== initialFrequency}
+      isDirty={
+        form.isDirty || date !== initialDate || frequency !== initialFrequency
+      }
       footer={
         <FormActions
           canSave={form.spending !== undefined}

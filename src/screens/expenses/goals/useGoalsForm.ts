@@ -23,7 +23,9 @@ export function useGoalsForm() {
   }
 
   function getText(key: GoalKey): string {
-    return edits.find(edit => isSameGoal(edit, key))?.text ?? getStoredText(key);
+    return (
+      edits.find(edit => isSameGoal(edit, key))?.text ?? getStoredText(key)
+    );
   }
 
   function setText(key: GoalKey, text: string): void {
@@ -44,5 +46,11 @@ export function useGoalsForm() {
     }
   }
 
-  return { getText, setText, changes, invalidMonths, isDirty: edits.length > 0 };
+  return {
+    getText,
+    setText,
+    changes,
+    invalidMonths,
+    isDirty: edits.length > 0,
+  };
 }

@@ -1,14 +1,22 @@
+import { useMemo } from 'react';
 import Screen from '../../../components/layout/Screen';
+import { useAppStore } from '../../../context/StoreContext';
+import { listMonthExpenses } from '../../../domain/expenses/totals';
+import { selectShownMonth } from '../../../store/expensesSlice';
 import { useLayout } from '../../../theme/useLayout';
 import ExpenseList from '../list/ExpenseList';
-import { useMonthExpenses } from '../useMonthExpenses';
 import ExpensesHeader from './ExpensesHeader';
 import MonthCard from './MonthCard';
 import MonthFooter from './MonthFooter';
 
 export default function ExpensesScreen() {
   const { dockClearance } = useLayout();
-  const { month, monthExpenses } = useMonthExpenses();
+  const month = useAppStore(selectShownMonth);
+  const expenses = useAppStore(state => state.expenses);
+  const monthExpenses = useMemo(
+    () => listMonthExpenses(expenses, month),
+    [expenses, month],
+  );
   return (
     <Screen>
       <ExpensesHeader />

@@ -30,7 +30,9 @@ export default function RecurringExpenseRow({
       subtitle={`${FREQUENCY_LABELS[rule.frequency]} · next ${nextDate}`}
       amount={rule.amount}
       width={contentWidth}
-      onPress={() => openSheet(<RecurringExpenseSheet rule={rule} name={name} />)}
+      onPress={() =>
+        openSheet(<RecurringExpenseSheet rule={rule} name={name} />)
+      }
     />
   );
 }

@@ -59,7 +59,10 @@ export default function RecurringExpensesScreen() {
           <Card>
             <FigurePair
               figures={[
-                { label: 'Monthly average', amount: getAverageMonthlyCost(rules) },
+                {
+                  label: 'Monthly average',
+                  amount: getAverageMonthlyCost(rules),
+                },
                 {
                   label: 'Still due this month',
                   amount: sumUpcomingOccurrences(rules, today),
