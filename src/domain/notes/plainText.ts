@@ -5,6 +5,7 @@ import type { SourceLine } from './sourceLines';
 export const MAX_PLAIN_LINE_LENGTH = 1000;
 
 const INLINE_MARKUP = /[*_`~[\\<&]/;
+const SENTENCE_END = /[.,:;!?…。、！？]$/;
 const inlineParser = new MarkdownIt();
 
 function stripInlineMarkup(source: string): string {
@@ -39,4 +40,12 @@ export function getPlainText({ kind, content }: SourceLine): string {
     default:
       return stripInlineMarkup(source).trim();
   }
+}
+
+/** Joins two lines of a preview, with a dot between them unless `text` ends in punctuation. */
+export function appendLine(text: string, line: string): string {
+  if (text === '' || line === '') {
+    return text + line;
+  }
+  return `${text}${SENTENCE_END.test(text) ? ' ' : ' · '}${line}`;
 }

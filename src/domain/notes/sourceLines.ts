@@ -22,11 +22,14 @@ export interface SourceLine {
 }
 
 type Classification = Pick<SourceLine, 'kind' | 'content'>;
+type LineClassifier = (line: string) => Classification;
 
 const CONTAINER_MARKERS =
   /^(?:[ \t]*(?:>|(?:[-*+]|\d{1,9}[.)])(?=\s|$))){0,100}\s*/;
 const RULE = /^\s*[-*_=|:][-*_=|:\s]*$/;
 const OPENING_FENCE = /^(`{3,}(?!.*`)|~{3,})\s*(\S*)/;
+const FENCE = /```|~~~/g;
+const FENCE_OR_CHECKBOX = /```|~~~|\[[ xX]\]/g;
 const QUOTE_MARKERS = /^[\s>]*/;
 const HEADING_MARKER = /^#{1,6}(?:\s+|$)/;
 const CLOSING_HEADING_MARKER = /\s#+$/;
@@ -53,7 +56,7 @@ function classifyProse(markers: string, text: string): Classification {
 }
 
 /** Returns a function that classifies consecutive lines and tracks the open code fence. */
-function createLineClassifier(): (line: string) => Classification {
+function createLineClassifier(): LineClassifier {
   let openFence: string | undefined;
 
   function classifyFencedLine(line: string, fence: string): Classification {
@@ -83,14 +86,61 @@ function createLineClassifier(): (line: string) => Classification {
   };
 }
 
-/** Yields the lines of `body` lazily, so a caller that needs the first few pays only for those. */
-export function* scanLines(body: string): Generator<SourceLine, undefined> {
+function readLine(
+  body: string,
+  start: number,
+  classifyLine: LineClassifier,
+): SourceLine {
+  const end = body.indexOf('\n', start) + 1 || body.length;
+  const { kind, content } = classifyLine(body.slice(start, end).trimEnd());
+  return { kind, content, start, end };
+}
+
+/** Returns the start offset of the line that contains `offset`. */
+export function findLineStart(text: string, offset: number): number {
+  return offset === 0 ? 0 : text.lastIndexOf('\n', offset - 1) + 1;
+}
+
+/** `pattern` must be global and match every fence, since skipped lines cannot open or close one. */
+function readMatchingLines(
+  body: string,
+  pattern: RegExp,
+  classifyLine = createLineClassifier(),
+): SourceLine[] {
+  const lines: SourceLine[] = [];
+  const search = new RegExp(pattern);
+  for (let match = search.exec(body); match; match = search.exec(body)) {
+    const line = readLine(body, findLineStart(body, match.index), classifyLine);
+    lines.push(line);
+    search.lastIndex = line.end;
+  }
+  return lines;
+}
+
+export function listFences(body: string): SourceLine[] {
+  return readMatchingLines(body, FENCE).filter(
+    ({ kind }) => kind === 'openingFence' || kind === 'closingFence',
+  );
+}
+
+export function listTasks(body: string): SourceLine[] {
+  return readMatchingLines(body, FENCE_OR_CHECKBOX).filter(
+    ({ kind }) => kind === 'openTask' || kind === 'doneTask',
+  );
+}
+
+/** Yields the lines from the line start `offset` on, lazily: most callers need only a few. */
+export function* scanLines(
+  body: string,
+  offset = 0,
+): Generator<SourceLine, undefined> {
   const classifyLine = createLineClassifier();
-  let start = 0;
+  // Tells the classifier whether `offset` is inside a code block.
+  readMatchingLines(body.slice(0, offset), FENCE, classifyLine);
+  let start = offset;
   while (start < body.length) {
-    const end = body.indexOf('\n', start) + 1 || body.length;
-    const { kind, content } = classifyLine(body.slice(start, end).trimEnd());
-    yield { kind, content, start, end };
-    start = end;
+    const line = readLine(body, start, classifyLine);
+    yield line;
+    start = line.end;
   }
 }
