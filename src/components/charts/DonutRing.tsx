@@ -41,6 +41,7 @@ export default function DonutRing({
     strokeWidth,
   };
 
+  /** Only observes the touch: returning false leaves it to the press handling. */
   function locateTouch({ nativeEvent }: GestureResponderEvent) {
     const x = nativeEvent.locationX - center;
     const y = nativeEvent.locationY - center;
@@ -48,6 +49,7 @@ export default function DonutRing({
     touchedSegmentRef.current = isOnRing
       ? findSegmentAt(segments, x, y)
       : undefined;
+    return false;
   }
 
   function selectSegment() {
@@ -61,7 +63,7 @@ export default function DonutRing({
     <Touchable
       label={label}
       accessibilityHint="Shows the figures of the next slice"
-      onPressIn={locateTouch}
+      onStartShouldSetResponderCapture={locateTouch}
       onPress={selectSegment}
     >
       <Drawing aria-hidden>
