@@ -33,6 +33,13 @@ const typeStyles = {
     lineHeight: 26,
     letterSpacing: -0.3,
   },
+  noteHeading1: {
+    font: 'bold',
+    fontSize: 24,
+    lineHeight: 30,
+    letterSpacing: -0.4,
+  },
+  noteHeading3: { font: 'semibold', fontSize: 18, lineHeight: 24 },
   itemTitle: { font: 'semibold', fontSize: 16, lineHeight: 22 },
   body: { font: 'regular', fontSize: 15, lineHeight: 22 },
   noteBody: { font: 'regular', fontSize: 16, lineHeight: 25 },

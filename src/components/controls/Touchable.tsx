@@ -10,7 +10,7 @@ const DISABLED: ViewStyle = { opacity: opacities.disabled };
 interface TouchableProps
   extends
     StyleableProps,
-    Omit<PressableProps, 'style' | 'children' | 'onPressIn' | 'onPressOut'> {
+    Omit<PressableProps, 'style' | 'children' | 'onPressOut'> {
   /** The accessible name. */
   label: string;
   children: ReactNode;
@@ -21,6 +21,7 @@ export default function Touchable({
   label,
   role = 'button',
   style,
+  onPressIn,
   ...pressableProps
 }: TouchableProps) {
   const [isPressed, setIsPressed] = useState(false);
@@ -29,7 +30,10 @@ export default function Touchable({
       {...pressableProps}
       role={role}
       aria-label={label}
-      onPressIn={() => setIsPressed(true)}
+      onPressIn={event => {
+        setIsPressed(true);
+        onPressIn?.(event);
+      }}
       onPressOut={() => setIsPressed(false)}
       style={[style, isPressed && PRESSED, pressableProps.disabled && DISABLED]}
     />

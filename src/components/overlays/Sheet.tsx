@@ -1,5 +1,6 @@
 import {
   useEffect,
+  useReducer,
   useRef,
   type PropsWithChildren,
   type ReactNode,
@@ -54,6 +55,12 @@ export default function Sheet({
   const { removeSheet } = useOverlayStore().getState();
   const { showDialog } = useOverlays();
   const closeSheet = useCloseSheet();
+  // ActionSheet positions itself only when its content is laid out, and on rotation that happens
+  // before it knows the new window height. A 1 pt change after each resize repeats the layout.
+  const [relayoutPadding, requestRelayout] = useReducer(
+    padding => 1 - padding,
+    0,
+  );
   const actionSheetRef = useRef<ActionSheetRef>(null);
 
   useEffect(() => {
@@ -93,39 +100,48 @@ export default function Sheet({
   useHardwareBack(requestClose);
 
   return (
-    <ActionSheet
-      ref={actionSheetRef}
-      isModal={false}
-      closeOnPressBack={false}
-      closeOnTouchBackdrop={false}
-      onTouchBackdrop={requestClose}
-      onClose={() => removeSheet(id)}
-      overlayColor={SCRIM_COLOR}
-      defaultOverlayOpacity={opacities.scrim}
-      backdropProps={BACKDROP_PROPS}
-      disableElevation
-      containerStyle={{
-        maxWidth: sizes.maxSheetWidth,
-        borderTopLeftRadius: radius.sheet,
-        borderTopRightRadius: radius.sheet,
-        backgroundColor: colors.surfaceOpaque,
-      }}
-    >
-      <Panel
-        role="dialog"
-        aria-label={title}
-        onAccessibilityEscape={requestClose}
-        style={{ maxHeight: windowHeight * MAX_HEIGHT_RATIO }}
-        $isClosing={isClosing}
+    <Window onLayout={requestRelayout}>
+      <ActionSheet
+        ref={actionSheetRef}
+        isModal={false}
+        closeOnPressBack={false}
+        closeOnTouchBackdrop={false}
+        onTouchBackdrop={requestClose}
+        onClose={() => removeSheet(id)}
+        overlayColor={SCRIM_COLOR}
+        defaultOverlayOpacity={opacities.scrim}
+        backdropProps={BACKDROP_PROPS}
+        disableElevation
+        containerStyle={{
+          maxWidth: sizes.maxSheetWidth,
+          borderTopLeftRadius: radius.sheet,
+          borderTopRightRadius: radius.sheet,
+          backgroundColor: colors.surfaceOpaque,
+        }}
       >
-        <SheetHeader title={title} onClose={requestClose} />
-        {header && <FixedArea>{header}</FixedArea>}
-        <SheetBody>{children}</SheetBody>
-        {footer && <FixedArea>{footer}</FixedArea>}
-      </Panel>
-    </ActionSheet>
+        <Panel
+          role="dialog"
+          aria-label={title}
+          onAccessibilityEscape={requestClose}
+          style={{
+            maxHeight: windowHeight * MAX_HEIGHT_RATIO,
+            paddingBottom: relayoutPadding,
+          }}
+          $isClosing={isClosing}
+        >
+          <SheetHeader title={title} onClose={requestClose} />
+          {header && <FixedArea>{header}</FixedArea>}
+          <SheetBody>{children}</SheetBody>
+          {footer && <FixedArea>{footer}</FixedArea>}
+        </Panel>
+      </ActionSheet>
+    </Window>
   );
 }
+
+const Window = styled.View`
+  flex: 1;
+`;
 
 // A closing sheet ignores touches, so that a second press of Save does nothing.
 const Panel = styled.View<{ $isClosing: boolean }>`
