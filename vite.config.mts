@@ -29,7 +29,9 @@ export default defineConfig({
     reportCompressedSize: false,
     rolldownOptions: {
       checks: { bundlerTimings: false },
-      input: [resolvePath('dev/index.html'), resolvePath('dev/app.html')],
+      input: ['index', 'app', 'baseline'].map(name =>
+        resolvePath(`dev/${name}.html`),
+      ),
     },
   },
 });

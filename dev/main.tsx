@@ -2,15 +2,11 @@ import { createRoot } from 'react-dom/client';
 import App from '../App';
 import { preventClippedViewScrolling } from './clippedViews';
 import { loadFonts } from './fonts';
+import { getRootElement } from './page';
 import { parsePreviewOptions } from './previewOptions';
 import { installBackButton } from './services/backButton';
 import { createBrowserServices } from './services/createBrowserServices';
 import { setFontScale } from './services/fontScale';
-
-const container = document.getElementById('root');
-if (!container) {
-  throw new Error('app.html has no element with the id "root"');
-}
 
 const options = parsePreviewOptions(location.search);
 const [services] = await Promise.all([
@@ -23,4 +19,4 @@ window.setFontScale = setFontScale;
 installBackButton();
 preventClippedViewScrolling();
 performance.mark('app-start');
-createRoot(container).render(<App services={services} />);
+createRoot(getRootElement()).render(<App services={services} />);

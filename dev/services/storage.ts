@@ -4,18 +4,18 @@ import type { KeyValueStorage } from '../../src/services/types';
 import { writeInitialData } from '../../src/storage/generations';
 import { createMemoryStorage } from '../../test/fakes/memoryStorage';
 import { createFixture } from '../fixtures/createFixture';
+import { readInjectedData } from '../page';
 import type { PreviewOptions } from '../previewOptions';
 import { DATABASE_NAME } from './databaseName';
 import { injectFault } from './storageFaults';
 
 function getInitialData(options: PreviewOptions): AppData | undefined {
   const { fixture, theme, fault } = options;
-  if (!(window.previewDataJson ?? fixture ?? theme ?? fault)) {
+  const injectedData = readInjectedData();
+  if (!(injectedData ?? fixture ?? theme ?? fault)) {
     return undefined;
   }
-  const data = window.previewDataJson
-    ? (JSON.parse(window.previewDataJson) as AppData)
-    : createFixture(fixture ?? 'empty');
+  const data = injectedData ?? createFixture(fixture ?? 'empty');
   return theme ? { ...data, settings: { ...data.settings, theme } } : data;
 }
 

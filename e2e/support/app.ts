@@ -19,6 +19,13 @@ async function waitUntilRendered(page: Page, options: OpenAppOptions = {}) {
     .waitFor({ state: 'attached', timeout: 60_000 });
 }
 
+/** Passes `data` to every later load of `page`. */
+export async function injectData(page: Page, data: AppData): Promise<void> {
+  await page.addInitScript(json => {
+    window.previewDataJson = json;
+  }, JSON.stringify(data));
+}
+
 /**
  * Opens the app. Without options it is a fresh install whose data survives `restartApp`.
  * With `fixture` or `data`, changes survive only if `persist` is set.
@@ -28,9 +35,7 @@ export async function openApp(
   { data, ...options }: OpenAppOptions = {},
 ): Promise<void> {
   if (data) {
-    await page.addInitScript(json => {
-      window.previewDataJson = json;
-    }, JSON.stringify(data));
+    await injectData(page, data);
   }
   const query = new URLSearchParams(
     Object.entries(options)
