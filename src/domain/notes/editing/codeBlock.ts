@@ -58,13 +58,14 @@ function addFences(value: SelectedText): SelectedText {
     MIN_FENCE_LENGTH,
   );
   const fence = '`'.repeat(fenceLength);
-  return applyEdits(
-    { text, selection: { ...selection, end: Math.min(selection.end, end) } },
-    [
-      { start, end: start, text: `${fence}\n` },
-      { start: end, end, text: `\n${fence}`, isAfterCursor: true },
-    ],
-  );
+  const codeSelection = {
+    start: Math.min(selection.start, end),
+    end: Math.min(selection.end, end),
+  };
+  return applyEdits({ text, selection: codeSelection }, [
+    { start, end: start, text: `${fence}\n` },
+    { start: end, end, text: `\n${fence}`, isAfterCursor: true },
+  ]);
 }
 
 /** Fences the selected lines, or removes the fences of the block at the cursor. */
