@@ -21,3 +21,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* On a phone, a multiline text input grows with its text. */
+textarea {
+  field-sizing: content;
+}
