@@ -37,6 +37,9 @@ export const sizes = {
   maxContentWidth: 720,
 } as const;
 
+/** From the edge of a `Card` to its content. */
+export const CARD_INSET = spacing.lg + sizes.border;
+
 export const iconSizes = {
   small: 16,
   medium: 20,

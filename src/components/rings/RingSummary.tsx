@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import styled from 'styled-components/native';
-import { sizes, spacing } from '../../theme/tokens';
+import { CARD_INSET, spacing } from '../../theme/tokens';
 import { useLayout } from '../../theme/useLayout';
 import ConcentricRings from './ConcentricRings';
 import RingLegendRow, { type LabelledRing } from './RingLegendRow';
@@ -8,7 +8,6 @@ import RingLegendRow, { type LabelledRing } from './RingLegendRow';
 const MAX_INLINE_RING_SIZE = 168;
 const STACKED_RING_SIZE = 200;
 const RING_TO_CARD_WIDTH_RATIO = 0.5;
-const CARD_INSET = spacing.lg + sizes.border;
 
 /** Rings with a legend, for a full-width `Card`. `children` is the text in the centre. */
 export default function RingSummary({
