@@ -51,3 +51,9 @@ it.each(['', 'unknown', 'extend', 'constructor'])(
     ]);
   },
 );
+
+it('leaves minified code plain', () => {
+  const spans = highlightCode(`let ${'a.'.repeat(150)}`, 'js');
+
+  expect(spans.map(span => span.role)).toEqual(['plain']);
+});

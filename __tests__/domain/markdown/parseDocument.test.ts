@@ -93,7 +93,7 @@ describe('containers', () => {
   });
 
   it('sets list items closer together than paragraphs', () => {
-    const { rows } = parseDocument('a\n- b\n- c\n\nd');
+    const { rows } = parseDocument('a\n- b\n- c\n1. d');
 
     expect(rows.map(row => row.gap)).toEqual([
       'regular',
@@ -160,6 +160,21 @@ describe('large notes', () => {
     const { rows } = parseDocument(`${'- '.repeat(60)}a`);
 
     expect(rows[0]?.containers).toHaveLength(60);
+  });
+
+  it('keeps every checkbox of the longest checklist', () => {
+    const { rows } = parseDocument('- [ ] a\n'.repeat(25_000));
+
+    expect(rows.filter(row => row.containers[0]?.kind === 'task')).toHaveLength(
+      25_000,
+    );
+  });
+
+  it('shows quotes that would take quadratic time as plain text', () => {
+    const blocks = listBlocks('> # a\nb\n'.repeat(25_000));
+
+    expect(blocks.filter(block => block.kind !== 'plain')).toEqual([]);
+    expect(blocks.map(getBlockText).join('\n')).toHaveLength(199_999);
   });
 
   it('shows 10,000 asterisks in a line of text', () => {

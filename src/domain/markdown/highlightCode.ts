@@ -17,6 +17,9 @@ const CLASS_NAMES = [
   ['plain', ['interpolation', 'script']],
 ] as const;
 
+/** Several grammars take quadratic time in the length of a run without whitespace. */
+const LONG_WORD = /(?:^|\s)\S{300}/;
+
 export type SyntaxRole = (typeof CLASS_NAMES)[number][0];
 
 export interface CodeSpan {
@@ -58,10 +61,10 @@ function appendSpans(spans: CodeSpan[], nodes: SyntaxNode[], role: SyntaxRole) {
   }
 }
 
-/** Splits `code` into coloured spans. Code in an unknown `language` is one plain span. */
+/** Splits `code` into coloured spans. Minified code, and code in an unknown `language`, is one plain span. */
 export function highlightCode(code: string, language: string): CodeSpan[] {
   const name = language.toLowerCase();
-  if (name === '' || !loadLanguage(name)) {
+  if (name === '' || LONG_WORD.test(code) || !loadLanguage(name)) {
     return [{ text: code, role: 'plain', offset: 0 }];
   }
   const spans: CodeSpan[] = [];

@@ -1,23 +1,16 @@
-import MarkdownIt, { type Env, type Token } from 'markdown-it';
+import type { Token } from 'markdown-it';
+import { parseBlocks } from './blockParser';
 import {
   createCodeBlocks,
   createPlainBlocks,
   createTextBlocks,
 } from './blocks';
-import { isOpenableUrl } from './links';
 import { createRowBuilder } from './rowBuilder';
 import type { Block, Container, MarkdownDocument } from './rows';
 import { createTableBlocks } from './tables';
 
-/** A list level counts twice: the list and its item. */
-const MAX_NESTING = 130;
 const TASK_MARKER = /^\[[ xX]\](?:[ \t\n]+|$)/;
 const BYTE_ORDER_MARK = '\ufeff';
-
-const blockParser = new MarkdownIt({ maxNesting: MAX_NESTING });
-blockParser.core.ruler.disable(['inline', 'text_join']);
-// A log line such as `[INFO]: started` would otherwise vanish as a link definition.
-blockParser.validateLink = isOpenableUrl;
 
 /** Returns a function that gives the offset in `body` of a line. Calls must not go backwards. */
 function createLineLocator(body: string, startOffset: number) {
@@ -117,23 +110,20 @@ function createRows(tokens: Token[], body: string, startOffset: number) {
 
 /**
  * Parses the block structure of `body` from `bodyOffset` on. Inline Markdown stays source text.
- * Checkbox offsets are relative to the whole of `body`.
+ * Checkbox offsets are relative to the whole of `body`. Past the parser's limits, all of it is plain text.
  */
 export function parseDocument(body: string, bodyOffset = 0): MarkdownDocument {
   const startOffset =
     body[bodyOffset] === BYTE_ORDER_MARK ? bodyOffset + 1 : bodyOffset;
   const source = body.slice(startOffset);
-  const env: Env = {};
-  const tokens = blockParser.parse(source, env);
-
-  // Past `maxNesting`, markdown-it drops the rest of the source.
-  if (tokens.some(({ level }) => level >= MAX_NESTING - 1)) {
+  const blocks = parseBlocks(source);
+  if (!blocks) {
     const builder = createRowBuilder();
     builder.addBlocks(createPlainBlocks(source));
     return { rows: builder.rows, references: undefined };
   }
   return {
-    rows: createRows(tokens, body, startOffset),
-    references: env.references,
+    rows: createRows(blocks.tokens, body, startOffset),
+    references: blocks.references,
   };
 }

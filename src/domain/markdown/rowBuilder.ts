@@ -10,8 +10,8 @@ interface RowBuilder {
   addBlocks: (blocks: Block[]) => void;
 }
 
-function isListItem({ kind }: Container): boolean {
-  return kind !== 'quote';
+function isListItem(container: Container | undefined): boolean {
+  return container !== undefined && container.kind !== 'quote';
 }
 
 /** Flattens nested quotes and lists into rows, so that a list of any length can be virtualised. */
@@ -21,16 +21,24 @@ export function createRowBuilder(): RowBuilder {
   let containers: readonly Container[] = [];
   let continuedCount = 0;
 
+  /** Returns whether the next row starts an item that follows its parent item or an item of the same list. */
+  function isInsideList(): boolean {
+    const container = containers[continuedCount];
+    const parent = containers[continuedCount - 1];
+    const sibling = rows.at(-1)?.containers[continuedCount];
+    return (
+      isListItem(container) &&
+      (isListItem(parent) ||
+        (isListItem(sibling) &&
+          (sibling?.kind === 'number') === (container?.kind === 'number')))
+    );
+  }
+
   function getGap(block: Block, sliceIndex: number): MarkdownRow['gap'] {
     if (sliceIndex > 0 && block.kind !== 'table') {
       return 'none';
     }
-    const openedContainer = containers[continuedCount];
-    const isBetweenItems =
-      openedContainer !== undefined &&
-      isListItem(openedContainer) &&
-      rows[rows.length - 1]?.containers.some(isListItem);
-    return isBetweenItems ? 'compact' : 'regular';
+    return isInsideList() ? 'compact' : 'regular';
   }
 
   function addRow(block: Block, sliceIndex: number) {

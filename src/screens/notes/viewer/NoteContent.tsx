@@ -48,7 +48,7 @@ export default function NoteContent({ note, onEdit }: NoteContentProps) {
           <EmptyState
             icon={PencilLine}
             title="Nothing here yet"
-            message="Add some text, a checklist or a piece of code."
+            message="Add text, a checklist or code."
             isCompact
           >
             <Button label="Start writing" variant="tonal" onPress={onEdit} />

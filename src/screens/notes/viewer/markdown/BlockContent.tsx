@@ -8,7 +8,11 @@ import CodeCard from './CodeCard';
 import InlineText from './InlineText';
 import TableCard from './TableCard';
 
-const HEADING_VARIANTS: TextVariant[] = ['figure', 'section', 'itemTitle'];
+const HEADING_VARIANTS: TextVariant[] = [
+  'noteHeading1',
+  'section',
+  'noteHeading3',
+];
 const MAX_HEADING_SCALE = 1.8;
 
 interface BlockContentProps {

@@ -1,17 +1,25 @@
 import { Text } from 'react-native';
 import { useTheme } from 'styled-components/native';
-import { getFontStyle } from '../../../../theme/typography';
+import { getFontStyle, typography } from '../../../../theme/typography';
 
-/** A nested Text takes the size of its parent. The monospaced font is wider, so it is tightened. */
-const CODE_STYLE = {
-  ...getFontStyle('code'),
-  letterSpacing: -0.5,
-};
+/** The monospaced font looks larger than running text of the same size. */
+const REDUCED_SIZE = { fontSize: typography.control.fontSize };
 
-export default function InlineCode({ code }: { code: string }) {
+interface InlineCodeProps {
+  code: string;
+  isInHeading: boolean;
+}
+
+export default function InlineCode({ code, isInHeading }: InlineCodeProps) {
   const { colors } = useTheme();
   return (
-    <Text style={[CODE_STYLE, { backgroundColor: colors.surfaceHigh }]}>
+    <Text
+      style={[
+        getFontStyle('code'),
+        !isInHeading && REDUCED_SIZE,
+        { backgroundColor: colors.surfaceHigh },
+      ]}
+    >
       {code}
     </Text>
   );

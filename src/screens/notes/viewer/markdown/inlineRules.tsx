@@ -44,7 +44,13 @@ const RULES: RenderRules = {
       {children}
     </Text>
   ),
-  code_inline: node => <InlineCode key={node.index} code={node.content} />,
+  code_inline: (node, _children, parents) => (
+    <InlineCode
+      key={node.index}
+      code={node.content}
+      isInHeading={parents.at(-1) === BOLD_ROOT}
+    />
+  ),
   image: (node, children) => (
     <ImagePlaceholder key={node.index}>{children}</ImagePlaceholder>
   ),
