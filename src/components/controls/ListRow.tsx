@@ -56,15 +56,15 @@ export default function ListRow({
       )}
       <Texts>
         <TitleLine>
-          <Title
+          <WrappingText
             variant="itemTitle"
             font="medium"
             color={isDestructive ? 'error' : 'onSurface'}
           >
             {title}
-          </Title>
+          </WrappingText>
           {value !== undefined && (
-            <AppText color="onSurfaceVariant">{value}</AppText>
+            <WrappingText color="onSurfaceVariant">{value}</WrappingText>
           )}
         </TitleLine>
         {subtitle !== undefined && (
@@ -98,6 +98,6 @@ const TitleLine = styled.View`
   column-gap: ${spacing.md}px;
 `;
 
-const Title = styled(AppText)`
+const WrappingText = styled(AppText)`
   flex-shrink: 1;
 `;

@@ -7,7 +7,7 @@ import AppText from '../display/AppText';
 import Touchable from './Touchable';
 
 /** The width of a label of about ten characters with its padding, at a font scale of 1. */
-const LABEL_WIDTH = 96;
+const LABEL_WIDTH = 92;
 
 export interface Segment<Value> {
   value: Value;
@@ -30,10 +30,11 @@ export default function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const { colors } = useTheme();
-  const { contentWidth } = useLayout();
-  const maxScale = Math.max(1, contentWidth / segments.length / LABEL_WIDTH);
+  const { textWidth } = useLayout();
+  const hasIcons = segments.some(segment => segment.icon);
+  const isStacked = !hasIcons && textWidth < segments.length * LABEL_WIDTH;
   return (
-    <Track role="radiogroup" aria-label={label}>
+    <Track role="radiogroup" aria-label={label} $isStacked={isStacked}>
       {segments.map(segment => {
         const isSelected = segment.value === value;
         const contentToken = isSelected
@@ -46,17 +47,13 @@ export default function SegmentedControl<Value extends string>({
             label={segment.label}
             aria-checked={isSelected}
             onPress={() => onChange(segment.value)}
+            $isStacked={isStacked}
           >
             <Thumb $isSelected={isSelected}>
               {segment.icon ? (
                 <AppIcon icon={segment.icon} color={colors[contentToken]} />
               ) : (
-                <AppText
-                  variant="control"
-                  color={contentToken}
-                  align="center"
-                  maxScale={maxScale}
-                >
+                <AppText variant="control" color={contentToken} align="center">
                   {segment.label}
                 </AppText>
               )}
@@ -68,15 +65,15 @@ export default function SegmentedControl<Value extends string>({
   );
 }
 
-const Track = styled.View`
-  flex-direction: row;
+const Track = styled.View<{ $isStacked: boolean }>`
+  flex-direction: ${({ $isStacked }) => ($isStacked ? 'column' : 'row')};
   border-radius: ${radius.sheet}px;
   background-color: ${({ theme }) => theme.colors.surfaceHigh};
 `;
 
-const Target = styled(Touchable)`
+const Target = styled(Touchable)<{ $isStacked: boolean }>`
   flex-grow: 1;
-  flex-basis: ${sizes.touchTarget}px;
+  flex-basis: ${({ $isStacked }) => ($isStacked ? 'auto' : `${sizes.touchTarget}px`)};
   padding: ${spacing.xs}px;
 `;
 

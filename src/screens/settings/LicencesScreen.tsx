@@ -10,6 +10,9 @@ import Sheet from '../../components/overlays/Sheet';
 import { PAGE_GUTTER } from '../../theme/tokens';
 import { useLayout } from '../../theme/useLayout';
 
+/** Licence files are wrapped for 80 columns, which a phone does not have. */
+const SOFT_LINE_BREAK = /(\S) *\n *(\S)/g;
+
 export default function LicencesScreen() {
   const { openSheet } = useOverlays();
   const { bottomClearance } = useLayout();
@@ -18,7 +21,7 @@ export default function LicencesScreen() {
     openSheet(
       <Sheet title={name}>
         <AppText variant="secondary" color="onSurfaceVariant" selectable>
-          {text}
+          {text.replace(SOFT_LINE_BREAK, '$1 $2')}
         </AppText>
       </Sheet>,
     );

@@ -27,7 +27,7 @@ export default function CurrencySheet() {
     <Sheet title="Currency" header={<CurrencySample />}>
       <SearchField
         label="Search currencies"
-        placeholder="Search by name or code"
+        placeholder="Name or code"
         value={query}
         onChangeText={setQuery}
       />
