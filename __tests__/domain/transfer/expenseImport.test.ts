@@ -126,6 +126,10 @@ describe('columns', () => {
       'Value date,Details,Credit,Debit,Balance\n2027-01-03,Tea,,4.20,90\n2027-01-04,Pay,50,,140',
     ],
     [
+      'two amount columns',
+      'Date,Credit Amount,Debit Amount,Memo\n2027-01-03,,4.20,Tea\n2027-01-04,50,,Pay',
+    ],
+    [
       'a column that marks income',
       'Date,Debit/Credit,Amount (EUR),Payee\n2027-01-03,Debit,4.20,Tea\n2027-01-04,Credit,50,Pay',
     ],

@@ -17,7 +17,7 @@ export default function ExpenseTransferSection() {
       <RowGroup>
         <ImportRow
           title="Import expenses"
-          subtitle="A CSV file from a bank, an app or a spreadsheet"
+          subtitle="A CSV from a bank or a spreadsheet"
           allowMultiple={false}
           PreviewSheet={ExpenseImportSheet}
         />

@@ -22,8 +22,8 @@ import NoteTransferSection from './NoteTransferSection';
 import ProjectTransferSection from './ProjectTransferSection';
 
 const LIMITS = [
-  `Notes: up to ${formatCount(MAX_NOTES_ENTRY_COUNT, 'file')} and ${formatMegabytes(MAX_NOTES_BYTE_COUNT)}, zipped or unpacked.`,
-  `Expenses: up to ${formatCount(MAX_CSV_ROW_COUNT, 'row')} and ${formatMegabytes(MAX_CSV_BYTE_COUNT)}.`,
+  `Notes: ${formatCount(MAX_NOTES_ENTRY_COUNT, 'file')} and ${formatMegabytes(MAX_NOTES_BYTE_COUNT)} unzipped.`,
+  `Expenses: ${formatCount(MAX_CSV_ROW_COUNT, 'row')} and ${formatMegabytes(MAX_CSV_BYTE_COUNT)}.`,
 ].join('\n');
 
 export default function TransferScreen() {

@@ -32,9 +32,11 @@ export function useProgressTask<Result>(
   useEffect(() => {
     let isCurrent = true;
     function reportProgress(nextRatio: number) {
-      if (isCurrent) {
-        setRatio(nextRatio);
+      // Throwing ends a task whose result is no longer needed.
+      if (!isCurrent) {
+        throw new Error(`Task cancelled at ratio ${nextRatio}`);
       }
+      setRatio(nextRatio);
     }
     function finishTask(nextOutcome: Outcome<Result>) {
       if (isCurrent) {

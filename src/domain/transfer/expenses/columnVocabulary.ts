@@ -11,10 +11,10 @@ export const HEADER_NAMES = {
     buchungsdatum, fecha, data, day, when, posted, timestamp, time, дата, 日期,
     日付, 날짜`),
   amount: splitList(`
-    debit, debits, withdrawal, withdrawals, paid out, money out, outflow,
-    amount, cost, spent, expense, price, value, sum, total, betrag, umsatz,
-    montant, importe, monto, valor, importo, bedrag, kwota, belopp, сумма, 金额,
-    金額, 금액`),
+    debit amount, amount debited, withdrawal amount, amount, debit, debits,
+    withdrawal, withdrawals, paid out, money out, outflow, cost, spent, expense,
+    price, value, sum, total, betrag, umsatz, montant, importe, monto, valor,
+    importo, bedrag, kwota, belopp, сумма, 金额, 金額, 금액`),
   category: splitList(`
     category, kategorie, categorie, categoria, kategoria, kategori, group, tag,
     tags, категория, 分类, 类别, カテゴリ, 카테고리`),

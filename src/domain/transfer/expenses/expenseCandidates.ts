@@ -14,8 +14,6 @@ import {
   type ExpenseRow,
 } from './expenseRows';
 
-const AMOUNT_REASON =
-  "The amount isn't a number below 100 million with up to two decimals";
 const CURRENCY_REASON =
   "In another currency than most rows. The amount isn't converted";
 const SHORTENED_REASON = `The note is shortened to ${MAX_EXPENSE_NOTE_LENGTH} characters`;
@@ -24,6 +22,12 @@ const SHORTENED_REASON = `The note is shortened to ${MAX_EXPENSE_NOTE_LENGTH} ch
 function getOnlyDate({ dateReadings }: ExpenseRow) {
   const dates = getPossibleDates(dateReadings);
   return dates.length === 1 ? dates[0] : undefined;
+}
+
+function getAmountReason(amountText: string): string {
+  return /\d/.test(amountText)
+    ? "The amount isn't a number below 100 million with up to two decimals"
+    : "The amount isn't a number";
 }
 
 function findUsualCurrency(rows: readonly ExpenseRow[]): string | undefined {
@@ -54,7 +58,11 @@ export function createCandidateBuilder(
       return createRowRemark(rowNumber, row.dateText, DATE_REASON);
     }
     if (amount === undefined) {
-      return createRowRemark(rowNumber, amountText, AMOUNT_REASON);
+      return createRowRemark(
+        rowNumber,
+        amountText,
+        getAmountReason(amountText),
+      );
     }
     if (amount === 0) {
       return createRowRemark(rowNumber, row.note, 'The amount is zero');

@@ -1,10 +1,12 @@
+import Shapes from 'lucide-react-native/icons/shapes';
+import { useTheme } from 'styled-components/native';
 import AppText from '../../../components/display/AppText';
 import { useMoneyFormat } from '../../../context/MoneyFormatContext';
-import { useAppStore } from '../../../context/StoreContext';
 import type { ExpenseRecords } from '../../../domain/transfer/expenses/planExpenseImport';
 import type { ImportReport } from '../../../domain/transfer/importReport';
 import { formatDate } from '../../../utils/dates';
 import { findRecord } from '../../../utils/records';
+import { useStyledCategories } from '../../expenses/categories/useStyledCategories';
 import ImportPreview from './ImportPreview';
 import PreviewRow from './PreviewRow';
 
@@ -20,21 +22,26 @@ export default function ExpenseImportPreview({
   report,
 }: ExpenseImportPreviewProps) {
   const { formatExact } = useMoneyFormat();
-  const existingCategories = useAppStore(state => state.expenseCategories);
-  const categories = [...existingCategories, ...additions.expenseCategories];
+  const { colors } = useTheme();
+  const existingCategories = useStyledCategories();
   return (
     <ImportPreview
       records={additions.expenses}
       newCategories={additions.expenseCategories}
       report={report}
       renderRecord={({ id, note, date, amount, categoryId }) => {
-        const categoryName = findRecord(categories, categoryId)?.name ?? '';
+        const category = findRecord(existingCategories, categoryId);
+        const categoryName =
+          (category ?? findRecord(additions.expenseCategories, categoryId))
+            ?.name ?? '';
         const day = formatDate(date, 'MMM D, YYYY');
         return (
           <PreviewRow
             key={id}
             title={note || categoryName}
             details={note ? `${day} · ${categoryName}` : day}
+            icon={category?.icon ?? Shapes}
+            color={category?.color ?? colors.onSurfaceVariant}
             trailing={
               <AppText
                 variant="itemTitle"

@@ -13,8 +13,9 @@ export default function ExpenseImportSheet({
   onChooseAgain,
 }: PickedImportProps) {
   const importExpenses = useAppStore(state => state.importExpenses);
-  const { task, answers, setColumns, addAnswer } = useExpenseImport(files);
-  const { table, columns, plan } = task.result ?? {};
+  const { task, columns, answers, setColumns, addAnswer } =
+    useExpenseImport(files);
+  const { table, plan } = task.result ?? {};
   const additions = plan?.status === 'ready' ? plan.additions : undefined;
   return (
     <ImportSheet

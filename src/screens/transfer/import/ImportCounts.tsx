@@ -4,6 +4,8 @@ import Card from '../../../components/layout/Card';
 import { spacing } from '../../../theme/tokens';
 import { formatInteger } from '../../../utils/text';
 
+const MIN_FIGURE_WIDTH = 64;
+
 interface ImportCountsProps {
   addedCount: number;
   skippedCount: number;
@@ -49,4 +51,5 @@ const Figures = styled(Card)`
 
 const Figure = styled.View`
   flex-grow: 1;
+  min-width: ${({ theme }) => MIN_FIGURE_WIDTH * theme.fontScale}px;
 `;

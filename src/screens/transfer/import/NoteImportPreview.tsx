@@ -1,9 +1,12 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import { useTheme } from 'styled-components/native';
 import { useAppStore } from '../../../context/StoreContext';
 import { getDisplayTitle } from '../../../domain/notes/displayTitle';
 import type { Note } from '../../../domain/notes/schemas';
 import type { NoteImportPlan } from '../../../domain/transfer/notes/planNoteImport';
 import { formatDate, toIsoDate } from '../../../utils/dates';
 import { findRecord } from '../../../utils/records';
+import { useNoteCategoryColor } from '../../notes/useNoteCategoryColor';
 import ImportPreview from './ImportPreview';
 import PreviewRow from './PreviewRow';
 
@@ -11,6 +14,8 @@ export default function NoteImportPreview({
   additions,
   report,
 }: NoteImportPlan) {
+  const { colors } = useTheme();
+  const getCategoryColor = useNoteCategoryColor();
   const existingCategories = useAppStore(state => state.noteCategories);
   const categories = [...existingCategories, ...additions.noteCategories];
 
@@ -20,6 +25,13 @@ export default function NoteImportPreview({
     return [day, categoryName, starred && 'Starred']
       .filter(Boolean)
       .join(' · ');
+  }
+
+  function getNoteColor({ categoryId }: Note): string {
+    const category = findRecord(categories, categoryId);
+    return category
+      ? getCategoryColor(category.colour)
+      : colors.onSurfaceVariant;
   }
 
   return (
@@ -32,6 +44,8 @@ export default function NoteImportPreview({
           key={note.id}
           title={getDisplayTitle(note).text}
           details={describeNote(note)}
+          icon={FileText}
+          color={getNoteColor(note)}
         />
       )}
     />

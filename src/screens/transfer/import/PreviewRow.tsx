@@ -1,14 +1,19 @@
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 import AppText from '../../../components/display/AppText';
+import IconTile from '../../../components/display/IconTile';
 import { sizes, spacing } from '../../../theme/tokens';
+import { useLayout } from '../../../theme/useLayout';
 
 /** Narrower than this at a font scale of 1, the texts push `trailing` onto its own line. */
-const MIN_TEXTS_WIDTH = 120;
+const MIN_TEXTS_WIDTH = 110;
 
 interface PreviewRowProps {
   title: string;
   details: string;
+  icon: LucideIcon;
+  color: string;
   trailing?: ReactNode;
 }
 
@@ -16,10 +21,14 @@ interface PreviewRowProps {
 export default function PreviewRow({
   title,
   details,
+  icon,
+  color,
   trailing,
 }: PreviewRowProps) {
+  const { isSingleColumn } = useLayout();
   return (
     <Row accessible>
+      {!isSingleColumn && <IconTile icon={icon} color={color} />}
       <Texts>
         <AppText variant="itemTitle" font="medium" numberOfLines={2}>
           {title}

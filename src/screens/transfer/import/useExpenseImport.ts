@@ -37,23 +37,34 @@ export function useExpenseImport(files: readonly PickedFile[]) {
         tableRef.current = readExpenseTable(file?.bytes ?? new Uint8Array());
       }
       const table = tableRef.current;
-      const columns = chosenColumns ?? table.matchedColumns;
       const plan = await planExpenseImport(
         table,
-        { columns, answers },
+        { columns: chosenColumns ?? table.matchedColumns, answers },
         store.getState(),
         scaleProgress(onProgress, READING_SHARE, 1),
       );
-      return { table, columns, plan };
+      return { table, plan };
     },
     [services, files, store, chosenColumns, answers],
   );
 
-  return {
-    task: useProgressTask(planImport),
-    answers,
-    setColumns: setChosenColumns,
-    addAnswer: (answer: Partial<FileConventions>) =>
-      setAnswers({ ...answers, ...answer }),
-  };
+  const task = useProgressTask(planImport);
+  const columns = chosenColumns ?? task.result?.table.matchedColumns;
+
+  function setColumns(nextColumns: ColumnMapping) {
+    setChosenColumns(nextColumns);
+    // The answers describe the values of these two columns.
+    if (
+      nextColumns.date !== columns?.date ||
+      nextColumns.amount !== columns.amount
+    ) {
+      setAnswers({});
+    }
+  }
+
+  function addAnswer(answer: Partial<FileConventions>) {
+    setAnswers({ ...answers, ...answer });
+  }
+
+  return { task, columns, answers, setColumns, addAnswer };
 }
