@@ -1,5 +1,6 @@
 import { AppRegistry } from 'react-native';
 import '../services/device/nativeModules';
+import '../../index';
 import { version } from '../../package.json';
 import {
   APP_GRADLE_PATH,
@@ -8,8 +9,6 @@ import {
 } from './projectFiles';
 
 it('registers the module that both native projects start', () => {
-  jest.requireActual('../../index');
-
   expect(AppRegistry.getAppKeys()).toContain('Ringleaf');
   expect(
     findInProjectFile(

@@ -1,8 +1,8 @@
 import { posix } from 'node:path';
 import { NativeModules } from 'react-native';
 
-export const CACHE_DIRECTORY = '/app/cache';
-export const TEMPORARY_DIRECTORY = '/app/tmp';
+const CACHE_DIRECTORY = '/app/cache';
+const TEMPORARY_DIRECTORY = '/app/tmp';
 
 /** The contents of the fake file system, by path. */
 export const files = new Map<string, Buffer>();

@@ -1,10 +1,13 @@
 import { moveFile } from '@dr.pogodin/react-native-fs';
 import { captureRef } from 'react-native-view-shot';
-import type { ViewCapture } from '../types';
+import type { CaptureOptions, ViewCapture } from '../types';
 import { prepareTemporaryPath } from './temporaryFiles';
 
 export const viewCapture: ViewCapture = {
-  async capturePng(viewRef, { fileName, widthPixels, heightPixels }) {
+  async capturePng(
+    viewRef,
+    { fileName, widthPixels, heightPixels }: CaptureOptions,
+  ) {
     const path = await prepareTemporaryPath(fileName);
     const captureUri = await captureRef(viewRef, {
       format: 'png',
