@@ -106,7 +106,7 @@ iframe {
   width: 390px;
   height: min(844px, 100dvh - 48px);
   border: 0;
-  border-radius: 36px;
+  border-radius: 28px;
   box-shadow:
     0 0 0 8px #05070b,
     0 0 0 9px #4b586c,

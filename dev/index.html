@@ -29,7 +29,7 @@
         <a href="./app.html?fixture=boundary-values" target="app">
           Limits <small>The longest text and the largest amounts</small>
         </a>
-        <button type="button">Reset my data</button>
+        <button type="button">Reset</button>
       </nav>
     </aside>
     <iframe name="app" title="Ringleaf" src="./app.html"></iframe>

@@ -89,6 +89,10 @@ const EXEMPTIONS: [description: string, html: string][] = [
     'a covered screen',
     '<div aria-hidden="true" style="height: 600px"><div style="width: 40px; overflow: hidden">Unbreakable</div></div>',
   ],
+  [
+    'a touch area around an input',
+    `<div tabindex="0"><input aria-label="Amount" style="${TARGET}" /></div>`,
+  ],
   ['a labelled chart', `<div role="img" aria-label="Food 40%">${CHART}</div>`],
 ];
 

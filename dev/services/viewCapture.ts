@@ -9,6 +9,8 @@ export function createViewCapture(fileSystem: FileSystem): ViewCapture {
       if (!(element instanceof HTMLElement)) {
         throw new Error('viewRef does not refer to a mounted view');
       }
+      // react-native-web ignores `allowFontScaling={false}`, which a captured view uses.
+      element.style.setProperty('text-size-adjust', '100%');
       const blob = await toBlob(element, {
         canvasWidth: widthPixels,
         canvasHeight: heightPixels,

@@ -63,10 +63,22 @@ function listControlProblems(control: LayoutElement): (string | false)[] {
   ];
 }
 
-export function findControlDefects(element: LayoutElement): string[] {
+/** A Pressable around a text input only enlarges the input's touch target. */
+function containsInput(element: LayoutElement, elements: LayoutElement[]) {
+  return elements.some(
+    ({ tagName, lineage }) =>
+      ['input', 'textarea'].includes(tagName) && lineage.includes(element),
+  );
+}
+
+export function findControlDefects(
+  element: LayoutElement,
+  elements: LayoutElement[],
+): string[] {
   // react-native-web makes every Pressable focusable, with or without a role.
   const isControl =
-    hasControlRole(element) || element.attributes.tabindex === '0';
+    hasControlRole(element) ||
+    (element.attributes.tabindex === '0' && !containsInput(element, elements));
   if (!isControl || element.isAriaHidden) {
     return [];
   }

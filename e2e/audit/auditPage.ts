@@ -21,7 +21,7 @@ export async function auditPage(
     ...elements.flatMap(findTextBoundsDefects),
     ...elements.flatMap(findAmountDefects),
     ...findOverlapDefects(elements),
-    ...elements.flatMap(findControlDefects),
+    ...elements.flatMap(element => findControlDefects(element, elements)),
     // The launch screen has only the app's mark: no heading and no text.
     ...(isLoading ? [] : elements.flatMap(findChartDefects)),
     ...(isLoading ? [] : findHeadingDefects(elements)),

@@ -11,7 +11,8 @@ export const AXES = [
   { start: 'top', end: 'bottom', overflow: 'overflowY' },
 ] as const;
 export type Axis = (typeof AXES)[number];
-export const [X_AXIS, Y_AXIS] = AXES;
+export const X_AXIS = AXES[0];
+const Y_AXIS = AXES[1];
 
 /** Absorbs subpixel rounding, in points. */
 export const TOLERANCE = 1;
@@ -49,7 +50,7 @@ export function getLength(rect: Rect, { start, end }: Axis): number {
   return rect[end] - rect[start];
 }
 
-export function isScroller(element: LayoutElement, axis: Axis): boolean {
+function isScroller(element: LayoutElement, axis: Axis): boolean {
   return ['auto', 'scroll'].includes(element[axis.overflow]);
 }
 
