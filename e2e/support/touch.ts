@@ -40,7 +40,8 @@ export async function dragByTouch(
     await page.waitForTimeout(FRAME_DURATION_MS);
   }
   await session.send('Input.dispatchTouchEvent', {
-    type: 'touchEnd',
+    // Unlike a phone, Chromium clicks whatever is under a finger that lifts without having moved.
+    type: stepCount === 0 ? 'touchCancel' : 'touchEnd',
     touchPoints: [],
   });
   await session.detach();
