@@ -9,6 +9,7 @@ import styled from 'styled-components/native';
 import { FLOATING_SHADOW, radius, sizes, spacing } from '../theme/tokens';
 import { useLayout } from '../theme/useLayout';
 import DockAddButton from './DockAddButton';
+import DockFade from './DockFade';
 import DockTab from './DockTab';
 import type { PageRoutes } from './routes';
 
@@ -32,18 +33,21 @@ export default function Dock({ state, navigation }: BottomTabBarProps) {
   }
 
   return (
-    <Bar role="tablist" style={{ bottom: dockOffset, width: contentWidth }}>
-      {renderPageTab('Notes', NotebookText)}
-      {renderPageTab('Budget', ChartPie)}
-      <DockAddButton activePage={activePage} />
-      {renderPageTab('Expenses', Wallet)}
-      <DockTab
-        label="Settings"
-        icon={Settings}
-        isActive={false}
-        onPress={() => navigation.navigate('Settings')}
-      />
-    </Bar>
+    <>
+      <DockFade />
+      <Bar role="tablist" style={{ bottom: dockOffset, width: contentWidth }}>
+        {renderPageTab('Notes', NotebookText)}
+        {renderPageTab('Budget', ChartPie)}
+        <DockAddButton activePage={activePage} />
+        {renderPageTab('Expenses', Wallet)}
+        <DockTab
+          label="Settings"
+          icon={Settings}
+          isActive={false}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </Bar>
+    </>
   );
 }
 

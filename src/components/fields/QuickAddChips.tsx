@@ -1,12 +1,14 @@
 import styled from 'styled-components/native';
 import { useMoneyFormat } from '../../context/MoneyFormatContext';
-import { radius, spacing } from '../../theme/tokens';
+import { radius, sizes, spacing } from '../../theme/tokens';
 import { addToAmountInput } from '../../utils/amountInput';
 import { MINOR_UNITS_PER_UNIT } from '../../utils/money';
 import Touchable from '../controls/Touchable';
 import AppText from '../display/AppText';
 
 const INCREMENTS = [5, 10, 20, 50, 100];
+/** The width of "+100" at a font scale of 1. */
+const LABEL_WIDTH = 40;
 
 interface QuickAddChipsProps {
   /** The text of the amount field that the chips add to. */
@@ -53,6 +55,7 @@ const Row = styled.View`
 
 const Key = styled(Touchable)`
   flex-grow: 1;
+  flex-basis: ${({ theme }) => Math.max(sizes.touchTarget, LABEL_WIDTH * theme.fontScale + 2 * spacing.xs)}px;
   align-items: center;
   justify-content: center;
   padding: ${spacing.xs}px;
