@@ -42,6 +42,8 @@ export const SHARED_CONFIG = {
         '--disable-component-update',
         '--disable-domain-reliability',
         '--no-pings',
+        // Each browser context would otherwise start two renderers for the address bar.
+        '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup',
         // No host name resolves, so nothing leaves the machine.
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
       ],
