@@ -1,16 +1,60 @@
-import type { Project } from '../domain/budget/schemas';
-import { upsertRecord } from '../utils/records';
+import {
+  dropCategory,
+  dropProject,
+  putItem,
+  type ItemDraft,
+} from '../domain/budget/edits';
+import type { Payable } from '../domain/budget/payments';
+import type { BudgetCategory, Project } from '../domain/budget/schemas';
+import { findRecord, removeRecord, upsertRecord } from '../utils/records';
 import type { AppStore } from './types';
 
 export interface BudgetSlice {
+  /** Inserts or replaces `project`, and selects it. */
   saveProject: (project: Project) => void;
+  removeProject: (projectId: string) => void;
+  renameBudgetCategory: (categoryId: string, name: string) => void;
+  removeBudgetCategory: (category: BudgetCategory) => void;
+  /** See `putItem`. It also serves to undo a removal. */
+  saveBudgetItem: (draft: ItemDraft, fallbackCategoryName?: string) => void;
+  /** Changes nothing if the item no longer exists. */
+  setBudgetItemPayments: (
+    itemId: string,
+    changes: Omit<Payable, 'actual'>,
+  ) => void;
+  removeBudgetItem: (itemId: string) => void;
 }
 
 export function createBudgetSlice({ setState }: AppStore): BudgetSlice {
   return {
     saveProject: project =>
-      setState(({ projects }) => ({
+      setState(({ projects, settings }) => ({
         projects: upsertRecord(projects, project),
+        settings: { ...settings, selectedProjectId: project.id },
+      })),
+    removeProject: projectId =>
+      setState(state => ({
+        ...dropProject(state, projectId),
+        settings: { ...state.settings, selectedProjectId: null },
+      })),
+    renameBudgetCategory: (categoryId, name) =>
+      setState(({ budgetCategories }) => ({
+        budgetCategories: budgetCategories.map(category =>
+          category.id === categoryId ? { ...category, name } : category,
+        ),
+      })),
+    removeBudgetCategory: category =>
+      setState(state => dropCategory(state, category)),
+    saveBudgetItem: (draft, fallbackCategoryName) =>
+      setState(state => putItem(state, draft, fallbackCategoryName)),
+    setBudgetItemPayments: (itemId, { paid, payments }) =>
+      setState(state => {
+        const item = findRecord(state.budgetItems, itemId);
+        return item ? putItem(state, { ...item, paid, payments }) : state;
+      }),
+    removeBudgetItem: itemId =>
+      setState(({ budgetItems }) => ({
+        budgetItems: removeRecord(budgetItems, itemId),
       })),
   };
 }

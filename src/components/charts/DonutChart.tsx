@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import styled, { useTheme } from 'styled-components/native';
 import { useMoneyFormat } from '../../context/MoneyFormatContext';
-import { sizes, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { useLayout } from '../../theme/useLayout';
 import { formatPercent } from '../../utils/money';
 import { sumBy } from '../../utils/records';
@@ -100,7 +100,7 @@ const Container = styled.View<{ $isStacked: boolean }>`
 
 const Legend = styled.View<{ $isStacked: boolean }>`
   ${({ $isStacked }) => ($isStacked ? 'align-self: stretch;' : 'flex: 1;')}
-  gap: ${sizes.bar}px;
+  gap: ${spacing.sm - spacing.xxs}px;
 `;
 
 const LegendRow = styled.View`

@@ -41,7 +41,6 @@ export default function DonutRing({
     strokeWidth,
   };
 
-  /** Only observes the touch: returning false leaves it to the press handling. */
   function locateTouch({ nativeEvent }: GestureResponderEvent) {
     const x = nativeEvent.locationX - center;
     const y = nativeEvent.locationY - center;
@@ -49,7 +48,6 @@ export default function DonutRing({
     touchedSegmentRef.current = isOnRing
       ? findSegmentAt(segments, x, y)
       : undefined;
-    return false;
   }
 
   function selectSegment() {
@@ -63,7 +61,7 @@ export default function DonutRing({
     <Touchable
       label={label}
       accessibilityHint="Shows the figures of the next slice"
-      onStartShouldSetResponderCapture={locateTouch}
+      onPressIn={locateTouch}
       onPress={selectSegment}
     >
       <Drawing aria-hidden>

@@ -3,13 +3,11 @@ import { View } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { useMoneyFormat } from '../../context/MoneyFormatContext';
 import { withOpacity } from '../../theme/theme';
-import { opacities, sizes, spacing } from '../../theme/tokens';
+import { CARD_INSET, opacities, spacing } from '../../theme/tokens';
 import { useLayout } from '../../theme/useLayout';
 import AppText from '../display/AppText';
 import ColorDot from '../display/ColorDot';
 import PairedBarRow, { type BarPair } from './PairedBarRow';
-
-const CARD_INSET = spacing.lg + sizes.border;
 
 interface PairedBarChartProps {
   title: string;
@@ -39,7 +37,7 @@ export default function PairedBarChart({
       label: referenceLabel,
       color: withOpacity(colors.onSurfaceVariant, opacities.disabled),
     },
-    { label: amountLabel, color: pairs[0]?.color ?? colors.primary },
+    { label: amountLabel, color: colors.primary },
   ];
 
   function describePair(pair: BarPair): string {

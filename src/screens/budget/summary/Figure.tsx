@@ -1,0 +1,45 @@
+import styled from 'styled-components/native';
+import AppText from '../../../components/display/AppText';
+import FittedText from '../../../components/display/FittedText';
+import { useMoneyFormat } from '../../../context/MoneyFormatContext';
+import type { ColorToken } from '../../../theme/palettes';
+import type { TextVariant } from '../../../theme/typography';
+import type { MinorUnits } from '../../../utils/money';
+
+interface FigureProps {
+  label: string;
+  amount: MinorUnits;
+  width: number;
+  variant?: TextVariant;
+  color?: ColorToken;
+}
+
+/** An amount under its label, read by screen readers as one element. */
+export default function Figure({
+  label,
+  amount,
+  width,
+  variant,
+  color,
+}: FigureProps) {
+  const amountText = useMoneyFormat().format(amount);
+  return (
+    <Container
+      accessible
+      role="group"
+      aria-label={`${label}: ${amountText}`}
+      style={{ width }}
+    >
+      <AppText variant="secondary" color="onSurfaceVariant">
+        {label}
+      </AppText>
+      <FittedText variant={variant} color={color} width={width}>
+        {amountText}
+      </FittedText>
+    </Container>
+  );
+}
+
+const Container = styled.View`
+  justify-content: space-between;
+`;

@@ -1,0 +1,103 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Target from 'lucide-react-native/icons/target';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo } from 'react';
+import styled from 'styled-components/native';
+import Button from '../../../components/controls/Button';
+import SegmentedControl from '../../../components/controls/SegmentedControl';
+import AppIcon from '../../../components/display/AppIcon';
+import AppText from '../../../components/display/AppText';
+import Callout from '../../../components/display/Callout';
+import { useOverlays } from '../../../components/overlays/OverlayContext';
+import { useMoneyFormat } from '../../../context/MoneyFormatContext';
+import { useAppStore } from '../../../context/StoreContext';
+import {
+  getExcess,
+  type ProjectOverview,
+} from '../../../domain/budget/overview';
+import {
+  formatCountdown,
+  PROJECT_TYPE_LABELS,
+} from '../../../domain/budget/projects';
+import { spacing } from '../../../theme/tokens';
+import { formatShortDate } from '../../../utils/dates';
+import { PROJECT_ICONS } from '../project/projectIcons';
+import ProjectSheet from '../project/ProjectSheet';
+import FigureCards from './FigureCards';
+import RingsCard from './RingsCard';
+
+const SUMMARY_SEGMENTS = [
+  { value: 'cards', label: 'Cards', icon: LayoutGrid },
+  { value: 'rings', label: 'Rings', icon: Target },
+] as const;
+
+/** The date, the four cards or the rings, and what needs attention. */
+function ProjectSummary({ overview }: { overview: ProjectOverview }) {
+  const { openSheet } = useOverlays();
+  const { format } = useMoneyFormat();
+  const today = useAppStore(state => state.today);
+  const mode = useAppStore(state => state.settings.budgetSummaryMode);
+  const updateSettings = useAppStore(state => state.updateSettings);
+  const { date, type, totalBudget } = overview;
+  const spentExcess = getExcess(overview.spent, totalBudget);
+  const plannedExcess = getExcess(overview.planned, totalBudget);
+
+  return (
+    <>
+      <DateLine>
+        <AppIcon icon={date ? Calendar : PROJECT_ICONS[type]} size="small" />
+        <DateText variant="secondary" color="onSurfaceVariant">
+          {date
+            ? `${formatShortDate(date, today)} · ${formatCountdown(date, today)}`
+            : PROJECT_TYPE_LABELS[type]}
+        </DateText>
+        <SegmentedControl
+          label="Summary"
+          segments={SUMMARY_SEGMENTS}
+          value={mode}
+          onChange={budgetSummaryMode => updateSettings({ budgetSummaryMode })}
+        />
+      </DateLine>
+      {mode === 'cards' ? (
+        <FigureCards overview={overview} />
+      ) : (
+        <RingsCard overview={overview} />
+      )}
+      {mode === 'cards' && spentExcess > 0 && (
+        <Callout icon={TriangleAlert} isWarning>
+          Over by {format(spentExcess)}
+        </Callout>
+      )}
+      {plannedExcess > 0 && (
+        <Callout icon={TriangleAlert} isWarning>
+          Planned exceeds the budget by {format(plannedExcess)}
+        </Callout>
+      )}
+      {totalBudget === 0 && (
+        <Button
+          label="Set a budget"
+          icon={Target}
+          variant="tonal"
+          isCompact
+          onPress={() =>
+            openSheet(<ProjectSheet overview={overview} isBudgetFocused />)
+          }
+        />
+      )}
+    </>
+  );
+}
+
+export default memo(ProjectSummary);
+
+const DateLine = styled.View`
+  flex-direction: row;
+  align-items: center;
+  gap: ${spacing.sm}px;
+  padding-left: ${spacing.xs}px;
+`;
+
+const DateText = styled(AppText)`
+  flex: 1;
+`;

@@ -1,0 +1,89 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type PropsWithChildren } from 'react';
+import styled from 'styled-components/native';
+import {
+  DEFAULT_SORT_ORDER,
+  getNextSortOrder,
+} from '../../../domain/budget/itemOrder';
+import {
+  sumItems,
+  type CategoryOverview,
+} from '../../../domain/budget/overview';
+import { PAGE_GUTTER } from '../../../theme/tokens';
+import { useItemActions } from '../useItemActions';
+import Analytics from './Analytics';
+import CategoryTileRow from './CategoryTileRow';
+import ItemRow from './ItemRow';
+import NoItems from './NoItems';
+import TableHeader from './TableHeader';
+import TotalsRow from './TotalsRow';
+import { useBudgetRows, type BudgetRow, type ViewMode } from './useBudgetRows';
+import { useTableLayout } from './useTableLayout';
+
+// Sorting must not make the list follow a row to its new index.
+const FIXED_SCROLL_OFFSET = { disabled: true };
+
+interface BudgetListProps {
+  projectId: string;
+  /** The category of an item that is added from the empty state. */
+  categoryId?: string;
+  categories: readonly CategoryOverview[];
+  viewMode: ViewMode;
+  bottomPadding: number;
+}
+
+/** `children` followed by a view of `categories`. All views share one list, which keeps its scroll offset. */
+export default function BudgetList({
+  projectId,
+  categoryId,
+  categories,
+  viewMode,
+  bottomPadding,
+  children,
+}: PropsWithChildren<BudgetListProps>) {
+  const [sortOrder, setSortOrder] = useState(DEFAULT_SORT_ORDER);
+  const rows = useBudgetRows(categories, viewMode, sortOrder);
+  const items = categories.flatMap(category => category.items);
+  const totals = sumItems(items);
+  const layout = useTableLayout(items, totals);
+  const actions = useItemActions();
+
+  function renderRow(row: BudgetRow) {
+    switch (row.kind) {
+      case 'tiles':
+        return <CategoryTileRow categories={row.categories} />;
+      case 'tableHeader':
+        return (
+          <TableHeader
+            layout={layout}
+            sortOrder={sortOrder}
+            onSort={column => setSortOrder(getNextSortOrder(sortOrder, column))}
+          />
+        );
+      case 'item':
+        return <ItemRow {...row.entry} layout={layout} actions={actions} />;
+      case 'totals':
+        return <TotalsRow totals={totals} layout={layout} />;
+      case 'analytics':
+        return <Analytics categories={categories} />;
+      case 'empty':
+        return <NoItems projectId={projectId} categoryId={categoryId} />;
+    }
+  }
+
+  return (
+    <FlashList
+      data={rows}
+      getItemType={row => row.kind}
+      keyExtractor={(row, index) => `${row.kind}/${index}`}
+      renderItem={({ item }) => <Gutter>{renderRow(item)}</Gutter>}
+      ListHeaderComponent={<>{children}</>}
+      contentContainerStyle={{ paddingBottom: bottomPadding }}
+      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+    />
+  );
+}
+
+const Gutter = styled.View`
+  padding: 0 ${PAGE_GUTTER}px;
+`;

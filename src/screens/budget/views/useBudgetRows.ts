@@ -1,0 +1,51 @@
+import { useMemo } from 'react';
+import {
+  listItemsByName,
+  sortItems,
+  type ItemEntry,
+  type SortOrder,
+} from '../../../domain/budget/itemOrder';
+import type { CategoryOverview } from '../../../domain/budget/overview';
+import type { Settings } from '../../../domain/settings/schemas';
+import { splitIntoBatches } from '../../../utils/batches';
+import { useCardColumns } from '../useCardColumns';
+
+export type ViewMode = Settings['budgetViewMode'];
+
+export type BudgetRow =
+  | { kind: 'tiles'; categories: CategoryOverview[] }
+  | { kind: 'item'; entry: ItemEntry }
+  | { kind: 'tableHeader' | 'totals' | 'analytics' | 'empty' };
+
+/** Returns the list rows of `viewMode`. */
+export function useBudgetRows(
+  categories: readonly CategoryOverview[],
+  viewMode: ViewMode,
+  sortOrder: SortOrder,
+): BudgetRow[] {
+  const { columnCount } = useCardColumns();
+  const isTable = viewMode === 'table';
+  const entriesByName = useMemo(
+    () => (isTable ? listItemsByName(categories) : []),
+    [isTable, categories],
+  );
+
+  return useMemo((): BudgetRow[] => {
+    if (viewMode === 'grid' && categories.length > 0) {
+      return splitIntoBatches(categories, columnCount).map(rowCategories => ({
+        kind: 'tiles',
+        categories: rowCategories,
+      }));
+    }
+    if (categories.every(({ itemCount }) => itemCount === 0)) {
+      return [{ kind: 'empty' }];
+    }
+    if (viewMode === 'analytics') {
+      return [{ kind: 'analytics' }];
+    }
+    const itemRows = sortItems(entriesByName, sortOrder).map(
+      (entry): BudgetRow => ({ kind: 'item', entry }),
+    );
+    return [{ kind: 'tableHeader' }, ...itemRows, { kind: 'totals' }];
+  }, [viewMode, categories, columnCount, entriesByName, sortOrder]);
+}
