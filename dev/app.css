@@ -26,3 +26,12 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/*
+ * On a phone, a covered screen keeps its layout. React Navigation's web build sets
+ * `display: none`, under which a list measures every row as 0 pt high and renders them all.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
