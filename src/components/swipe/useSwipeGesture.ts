@@ -35,6 +35,7 @@ export function useSwipeGesture({
 
   const config = useMemo<PanGestureConfig>(
     () => ({
+      testID: 'swipe-row',
       manualActivation: true,
       onTouchesDown: ({ allTouches: [touch] }) => {
         'worklet';

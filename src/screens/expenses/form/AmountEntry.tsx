@@ -1,5 +1,4 @@
-import { useRef } from 'react';
-import { useWindowDimensions, type TextInputInstance } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import AppText from '../../../components/display/AppText';
 import AppTextInput from '../../../components/fields/AppTextInput';
@@ -10,8 +9,8 @@ import { estimateFigureWidth, typography } from '../../../theme/typography';
 const PLACEHOLDER = '0';
 const SYMBOL_SCALE = 0.6;
 /** Longer text, which is never a valid amount, scrolls inside the input. */
-const MIN_SCALE = 0.4;
-const CARET_WIDTH = spacing.sm;
+const MIN_SCALE = 0.3;
+/** Keeps the figure clear of the sheet's padding, with room for the caret. */
 const SHEET_INSET = spacing.xl + spacing.sm;
 
 interface AmountEntryProps {
@@ -21,58 +20,63 @@ interface AmountEntryProps {
   autoFocus: boolean;
 }
 
-/** The large, centred amount of the expense sheet. It scales down as the amount grows. */
+/**
+ * The large amount of the expense sheet, which scales down as it grows. The input spans the
+ * sheet, so that a tap anywhere on the line focuses it; padding centres it with the symbol.
+ */
 export default function AmountEntry({
   error,
   ...inputProps
 }: AmountEntryProps) {
   const { fontScale } = useTheme();
   const { symbol, isSymbolLeading } = useMoneyFormat();
-  const window = useWindowDimensions();
-  const inputRef = useRef<TextInputInstance>(null);
+  const sheetWidth = Math.min(useWindowDimensions().width, sizes.maxSheetWidth);
 
-  const { fontSize, lineHeight } = typography.amountEntry;
-  const availableWidth =
-    Math.min(window.width, sizes.maxSheetWidth) - 2 * SHEET_INSET;
+  const { fontSize } = typography.amountEntry;
+  const availableWidth = sheetWidth - 2 * SHEET_INSET;
   const textWidth =
     estimateFigureWidth(inputProps.value || PLACEHOLDER) * fontSize;
   const symbolWidth = estimateFigureWidth(symbol) * fontSize * SYMBOL_SCALE;
-  const fittingScale = availableWidth / (textWidth + symbolWidth);
-  const scale = Math.max(MIN_SCALE, Math.min(1, fittingScale));
+  const figureWidth = textWidth + spacing.sm + symbolWidth;
+  const scale = Math.max(MIN_SCALE, Math.min(1, availableWidth / figureWidth));
+  const margin = Math.max(0, (availableWidth - figureWidth * scale) / 2);
+  const padding = spacing.sm + margin + (symbolWidth + spacing.xs) * scale;
 
   return (
-    <Container
-      accessible={false}
-      focusable={false}
-      onPress={() => inputRef.current?.focus()}
-    >
-      <Figure $isSymbolLeading={isSymbolLeading}>
-        <AppText
+    <View>
+      <View>
+        <SymbolFrame
           aria-hidden
-          variant="amountEntry"
-          color="onSurfaceVariant"
-          maxScale={SYMBOL_SCALE * scale}
+          style={{
+            [isSymbolLeading ? 'left' : 'right']: spacing.sm + margin,
+            minWidth: symbolWidth * scale,
+            alignItems: isSymbolLeading ? 'flex-end' : 'flex-start',
+          }}
         >
-          {symbol}
-        </AppText>
+          <AppText
+            variant="amountEntry"
+            color="onSurfaceVariant"
+            maxScale={SYMBOL_SCALE * scale}
+          >
+            {symbol}
+          </AppText>
+        </SymbolFrame>
         <Input
           {...inputProps}
-          ref={inputRef}
           label="Amount"
           variant="amountEntry"
           inputMode="decimal"
           placeholder={PLACEHOLDER}
           style={{
-            width: textWidth * scale + CARET_WIDTH,
-            height: lineHeight,
+            [isSymbolLeading ? 'paddingLeft' : 'paddingRight']: padding,
+            textAlign: isSymbolLeading ? 'left' : 'right',
             // The system multiplies the size by `fontScale`, and this text is already large.
             fontSize: (fontSize * scale) / fontScale,
             fontVariant: ['tabular-nums'],
             letterSpacing: 0,
-            textAlign: isSymbolLeading ? 'left' : 'right',
           }}
         />
-      </Figure>
+      </View>
       {error !== undefined && (
         <AppText
           role="alert"
@@ -84,23 +88,18 @@ export default function AmountEntry({
           {error}
         </AppText>
       )}
-    </Container>
+    </View>
   );
 }
 
-const Container = styled.Pressable`
-  gap: ${spacing.xs}px;
-`;
-
-const Figure = styled.View<{ $isSymbolLeading: boolean }>`
-  flex-direction: ${({ $isSymbolLeading }) =>
-    $isSymbolLeading ? 'row' : 'row-reverse'};
-  align-items: center;
+const SymbolFrame = styled.View`
+  position: absolute;
+  top: 0;
+  bottom: 0;
   justify-content: center;
-  gap: ${spacing.xs}px;
+  pointer-events: none;
 `;
 
 const Input = styled(AppTextInput)`
-  flex-shrink: 1;
-  min-width: ${sizes.touchTarget}px;
+  height: ${typography.amountEntry.lineHeight}px;
 `;

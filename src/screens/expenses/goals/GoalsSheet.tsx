@@ -25,7 +25,7 @@ export default function GoalsSheet() {
   const categoryIds = [null, ...categories.map(({ id }) => id)];
   const hasGoals = (month: string) =>
     categoryIds.some(categoryId => form.getText({ month, categoryId }) !== '');
-  const [month, setMonth] = useState(
+  const [month, setMonth] = useState(() =>
     hasGoals(shownMonth) ? shownMonth : DEFAULT_MONTH,
   );
   const segments = [

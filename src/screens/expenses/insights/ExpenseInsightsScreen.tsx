@@ -71,7 +71,7 @@ export default function ExpenseInsightsScreen() {
           <EmptyState
             icon={ChartColumn}
             title="Nothing to chart this month"
-            message="Log an expense to see where the money goes."
+            message="Charts appear once there are expenses."
             isCompact
           >
             <Button

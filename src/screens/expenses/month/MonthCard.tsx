@@ -24,6 +24,7 @@ import MonthSwitcher from '../MonthSwitcher';
 import DailyAllowance from './DailyAllowance';
 import GoalBars from './GoalBars';
 import { describeGoal } from './goalRings';
+import NoGoalSummary from './NoGoalSummary';
 import SetGoalButton from './SetGoalButton';
 
 /** A larger percentage would not be legible in the centre of the rings. */
@@ -63,21 +64,25 @@ export default function MonthCard({ month, monthExpenses }: MonthCardProps) {
   return (
     <Container>
       <MonthSwitcher />
-      <RingSummary rings={[overall, ...rings.map(describeCategory)]}>
-        {goal === undefined ? (
-          <SetGoalButton isCompact={isCrowded} />
-        ) : (
-          <FittedText
-            variant={isCrowded ? 'itemTitle' : 'figure'}
-            color={spent > goal ? 'error' : 'onSurface'}
-            align="center"
-          >
-            {overall.ratio > MAX_SHOWN_RATIO
-              ? `>${formatPercent(MAX_SHOWN_RATIO)}`
-              : formatPercent(overall.ratio, moneyFormat.decimalSeparator)}
-          </FittedText>
-        )}
-      </RingSummary>
+      {goal === undefined && rings.length === 0 ? (
+        <NoGoalSummary overall={overall} expenseCount={monthExpenses.length} />
+      ) : (
+        <RingSummary rings={[overall, ...rings.map(describeCategory)]}>
+          {goal === undefined ? (
+            <SetGoalButton variant={isCrowded ? 'caption' : 'control'} />
+          ) : (
+            <FittedText
+              variant={isCrowded ? 'itemTitle' : 'figure'}
+              color={spent > goal ? 'error' : 'onSurface'}
+              align="center"
+            >
+              {overall.ratio > MAX_SHOWN_RATIO
+                ? `>${formatPercent(MAX_SHOWN_RATIO)}`
+                : formatPercent(overall.ratio, moneyFormat.decimalSeparator)}
+            </FittedText>
+          )}
+        </RingSummary>
+      )}
       {bars.length > 0 && <GoalBars bars={bars.map(describeCategory)} />}
       {goal !== undefined && month === currentMonth && (
         <DailyAllowance remaining={goal - spent} />

@@ -59,6 +59,7 @@ export default function ExpenseSearchScreen() {
 }
 
 const FieldFrame = styled.View`
-  flex: 1;
+  flex-grow: 1;
+  width: 0;
   margin-right: ${spacing.sm}px;
 `;

@@ -1,0 +1,27 @@
+import type { Locator, Page } from '@playwright/test';
+import { openApp, type OpenAppOptions } from './app';
+
+export function getButton(scope: Page | Locator, name: string): Locator {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+export async function openExpensesPage(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: 'Expenses' }).tap();
+  await getButton(page, 'Previous month').waitFor();
+}
+
+/** Returns the rows of expenses or repeating expenses, whose names end with an amount. */
+export function getExpenseRows(page: Page): Locator {
+  return page.getByRole('button', { name: /, \S*\s?[\d.,]+[.,]\d\d(\s\S+)?$/ });
+}
+
+/** Launches the app with the clock running from `time`, and opens the Expenses page. */
+export async function openExpensesAt(
+  page: Page,
+  time: string,
+  options?: OpenAppOptions,
+): Promise<void> {
+  await page.clock.install({ time });
+  await openApp(page, options);
+  await openExpensesPage(page);
+}
