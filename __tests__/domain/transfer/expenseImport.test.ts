@@ -163,6 +163,19 @@ describe('columns', () => {
     });
   });
 
+  it('lists a row with a date and an amount above the header as skipped', async () => {
+    const { skipped } = await previewCsv(
+      `Title\nBalance,2027-01-01,500\n${SAMPLE}`,
+    );
+
+    expect(skipped).toEqual([
+      {
+        source: 'Row 2: Balance 2027-01-01 500',
+        reason: 'Above the column names',
+      },
+    ]);
+  });
+
   it('skips a row that an unquoted decimal comma has split', async () => {
     const { rows, skipped } = await previewCsv(
       `${SAMPLE}2027-01-06,4,20,Food,\n`,

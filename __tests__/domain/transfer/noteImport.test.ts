@@ -85,8 +85,8 @@ describe("other apps' front matter", () => {
 
     expect(adjusted).toEqual([
       {
-        source: 'Plan.md',
-        reason: "Front matter that isn't kept: date, tags, source",
+        source: 'Plan.md: date, tags, source',
+        reason: "Some front matter isn't kept",
       },
     ]);
   });

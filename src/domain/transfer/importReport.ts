@@ -18,8 +18,8 @@ export interface ImportReport {
 export interface ImportCandidate<T> {
   record: T;
   source: string;
-  /** What the import changes about the entry, in the user's words. */
-  adjustments: readonly string[];
+  /** What the import changes about the entry. */
+  adjustments: ImportRemark[];
 }
 
 export function isRemark(result: object): result is ImportRemark {
@@ -48,7 +48,7 @@ export function selectNewRecords<T extends Identified>(
       skipped.push({ source, reason: 'Already in Ringleaf' });
     } else {
       records.push(record);
-      adjustments.forEach(reason => adjusted.push({ source, reason }));
+      adjusted.push(...adjustments);
     }
   }
   return { records, report: { skipped, adjusted } };

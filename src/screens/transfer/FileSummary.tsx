@@ -20,7 +20,9 @@ export default function FileSummary({
     <Row>
       <IconTile icon={icon} color={colors.primary} />
       <Texts>
-        <AppText variant="itemTitle">{name}</AppText>
+        <AppText variant="itemTitle" numberOfLines={2}>
+          {name}
+        </AppText>
         {description !== undefined && (
           <AppText variant="secondary" color="onSurfaceVariant">
             {description}

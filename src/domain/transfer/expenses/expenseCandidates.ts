@@ -43,13 +43,6 @@ export function createCandidateBuilder(
   const createdAt = getCurrentTimestamp();
   const usualCurrency = findUsualCurrency(rows);
 
-  function listAdjustments(row: ExpenseRow, note: string): string[] {
-    const adjustments = note === row.note ? [] : [SHORTENED_REASON];
-    return row.currency === '' || row.currency === usualCurrency
-      ? adjustments
-      : [...adjustments, CURRENCY_REASON];
-  }
-
   return row => {
     const { id, rowNumber, dateReadings, amountText, amountCell } = row;
     const date = dateReadings[dateOrder] ?? getOnlyDate(row);
@@ -73,10 +66,14 @@ export function createCandidateBuilder(
     }
     const categoryId = getCategoryId(row.categoryName);
     const note = shortenText(row.note, MAX_EXPENSE_NOTE_LENGTH);
-    return {
-      record: { id, amount, categoryId, date, note, createdAt },
-      source,
-      adjustments: listAdjustments(row, note),
-    };
+    const adjustments: ImportRemark[] = [];
+    if (note !== row.note) {
+      adjustments.push({ source, reason: SHORTENED_REASON });
+    }
+    if (row.currency !== '' && row.currency !== usualCurrency) {
+      adjustments.push({ source, reason: CURRENCY_REASON });
+    }
+    const record = { id, amount, categoryId, date, note, createdAt };
+    return { record, source, adjustments };
   };
 }

@@ -15,6 +15,8 @@ export interface ExpenseTable {
   headers: string[];
   /** The rows below the header. */
   rows: CsvRow[];
+  /** Rows above the header that have a date and an amount, such as an opening balance. */
+  rowsAboveHeader: CsvRow[];
   /** The cell count of a well-formed row. It exceeds the header's if rows end in a delimiter. */
   cellCount: number;
   matchedColumns: ColumnMapping;
@@ -82,6 +84,7 @@ export function readExpenseTable(bytes: Uint8Array): ExpenseTable {
   return {
     headers,
     rows,
+    rowsAboveHeader: allRows.slice(0, headerIndex + 1).filter(isDataRow),
     cellCount: Math.max(headers.length, usualCellCount),
     matchedColumns: matchColumns(headers, rows),
   };

@@ -17,7 +17,12 @@ import {
   type ImportQuestion,
 } from './conventions';
 import { createCandidateBuilder } from './expenseCandidates';
-import { cleanCellText, createRowReader, type ExpenseRow } from './expenseRows';
+import {
+  cleanCellText,
+  createRowReader,
+  createRowRemark,
+  type ExpenseRow,
+} from './expenseRows';
 import type { ExpenseTable } from './expenseTable';
 
 export type ExpenseRecords = Pick<AppData, 'expenses' | 'expenseCategories'>;
@@ -97,8 +102,11 @@ export async function planExpenseImport(
     result => (isRemark(result) ? result : buildCandidate(result)),
     scaleProgress(onProgress, 0.5, 1),
   );
+  const remarksAboveHeader = table.rowsAboveHeader.map(({ rowNumber, cells }) =>
+    createRowRemark(rowNumber, cells.join(' '), 'Above the column names'),
+  );
   const { records: expenses, report } = selectNewRecords(
-    results,
+    [...remarksAboveHeader, ...results],
     data.expenses,
     createContentKeyGetter(),
   );

@@ -21,13 +21,15 @@ export interface NoteFile {
 interface ParsedNote {
   content: Omit<Note, 'id' | 'categoryId'>;
   categoryName?: string;
-  /** What the import changes about the note, in the user's words. */
-  adjustments: string[];
+  adjustments: ImportRemark[];
 }
 
 export const TOO_LONG_REASON = `Longer than ${formatCount(MAX_NOTE_BODY_LENGTH, 'character')}`;
 const NOT_UTF8_REASON =
   'Not UTF-8 text. Open it in a text editor and save it with the encoding “UTF-8”';
+const UNREAD_BLOCK_REASON =
+  "The front matter isn't understood and stays in the text";
+const SHORTENED_REASON = `The title is shortened to ${MAX_NOTE_TITLE_LENGTH} characters`;
 
 /** Notion appends the page id to each file name. */
 const FILE_NAME_SUFFIX = /( [\da-f]{32})?\.\w+$/i;
@@ -90,18 +92,16 @@ export function parseNoteFile(
   const createdAt = fields?.createdAt ?? fields?.updatedAt ?? modifiedAt ?? now;
   const updatedAt = fields?.updatedAt ?? createdAt;
 
-  const adjustments: string[] = [];
+  const adjustments: ImportRemark[] = [];
   if (frontMatter && !fields) {
-    adjustments.push("The front matter isn't understood and stays in the text");
+    adjustments.push({ source: path, reason: UNREAD_BLOCK_REASON });
   }
-  const omittedKeys = toQuote(fields?.omittedKeys.join(', ') ?? '');
-  if (omittedKeys) {
-    adjustments.push(`Front matter that isn't kept: ${omittedKeys}`);
+  if (fields && fields.omittedKeys.length > 0) {
+    const source = `${path}: ${fields.omittedKeys.map(toQuote).join(', ')}`;
+    adjustments.push({ source, reason: "Some front matter isn't kept" });
   }
   if (title !== fullTitle) {
-    adjustments.push(
-      `The title is shortened to ${MAX_NOTE_TITLE_LENGTH} characters`,
-    );
+    adjustments.push({ source: path, reason: SHORTENED_REASON });
   }
   const starred = fields?.starred ?? false;
   return {
