@@ -26,7 +26,7 @@ const blockParser = new MarkdownIt({ maxNesting: Infinity });
 blockParser.block.ruler.before('table', 'limits', enforceLimits, {
   alt: ['paragraph', 'reference', 'blockquote', 'list'],
 });
-blockParser.core.ruler.disable(['inline', 'text_join']);
+blockParser.core.ruler.enableOnly(['normalize', 'block']);
 // A log line such as `[INFO]: started` would otherwise vanish as a link definition.
 blockParser.validateLink = isOpenableUrl;
 

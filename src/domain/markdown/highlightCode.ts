@@ -63,8 +63,8 @@ function appendSpans(spans: CodeSpan[], nodes: SyntaxNode[], role: SyntaxRole) {
 
 /** Splits `code` into coloured spans. Minified code, and code in an unknown `language`, is one plain span. */
 export function highlightCode(code: string, language: string): CodeSpan[] {
-  const name = language.toLowerCase();
-  if (name === '' || LONG_WORD.test(code) || !loadLanguage(name)) {
+  const name = loadLanguage(language.toLowerCase());
+  if (name === undefined || LONG_WORD.test(code)) {
     return [{ text: code, role: 'plain', offset: 0 }];
   }
   const spans: CodeSpan[] = [];

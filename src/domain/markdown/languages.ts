@@ -1,4 +1,4 @@
-import { refractor } from 'refractor/core';
+import { refractor, type Syntax } from 'refractor/core';
 import bash from 'refractor/bash';
 import c from 'refractor/c';
 import cpp from 'refractor/cpp';
@@ -23,7 +23,7 @@ import tsx from 'refractor/tsx';
 import typescript from 'refractor/typescript';
 import yaml from 'refractor/yaml';
 
-const GRAMMARS = [
+const GRAMMARS: Syntax[] = [
   bash,
   c,
   cpp,
@@ -49,23 +49,29 @@ const GRAMMARS = [
   yaml,
 ];
 
-const ALIASES = {
-  bash: ['zsh', 'console'],
-  cpp: ['c++'],
-  csharp: ['c#'],
-  go: ['golang'],
-  json: ['jsonc', 'json5'],
-  rust: ['rs'],
-};
+/** Language tags in common use that the grammars do not declare as aliases. */
+const EXTRA_ALIASES = new Map([
+  ['zsh', 'bash'],
+  ['console', 'bash'],
+  ['c++', 'cpp'],
+  ['c#', 'csharp'],
+  ['golang', 'go'],
+  ['jsonc', 'json'],
+  ['rs', 'rust'],
+]);
 
-let languageNames: Set<string> | undefined;
+/** These extend each other as they register, so their order must not depend on the open note. */
+const BASE_GRAMMARS = [markup, css, javascript];
 
-/** Returns whether `name` has a grammar. The first call registers the grammars, so launch does not. */
-export function loadLanguage(name: string): boolean {
-  if (!languageNames) {
-    GRAMMARS.forEach(grammar => refractor.register(grammar));
-    refractor.alias(ALIASES);
-    languageNames = new Set(refractor.listLanguages());
+/** Registers the grammar of the language `tag` on first use, and returns its name if there is one. */
+export function loadLanguage(tag: string): string | undefined {
+  const name = EXTRA_ALIASES.get(tag) ?? tag;
+  const grammar = GRAMMARS.find(
+    ({ displayName, aliases }) =>
+      displayName === name || aliases?.includes(name),
+  );
+  if (grammar) {
+    [...BASE_GRAMMARS, grammar].forEach(syntax => refractor.register(syntax));
   }
-  return languageNames.has(name);
+  return grammar?.displayName;
 }

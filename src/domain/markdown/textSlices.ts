@@ -29,6 +29,10 @@ function sliceLongLine(line: string): TextSlice[] {
 
 /** Splits `text` into slices of bounded size, between lines where possible. */
 export function sliceText(text: string): TextSlice[] {
+  // Most blocks are too short to exceed either limit.
+  if (text.length < MAX_SLICE_LINE_COUNT) {
+    return [{ text, isPartialLine: false }];
+  }
   const slices: TextSlice[] = [];
   let pendingLines: string[] = [];
   let pendingLength = 0;

@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import * as documentParser from '../../../../src/domain/markdown/parseDocument';
 import type { Note } from '../../../../src/domain/notes/schemas';
+import * as storeFactory from '../../../../src/store/createAppStore';
 import { buildNote, buildNoteCategory } from '../../../../test/factories';
 import {
   advanceTime,
@@ -230,6 +231,18 @@ it('ignores autosaves behind the editor and shows the new text on return', async
 
   expect(screen.getByRole('checkbox', { name: 'Tickets' })).toBeOnTheScreen();
   expect(parseDocument).toHaveBeenCalledTimes(1);
+});
+
+it('says that a note no longer exists and leads back to the Notes page', async () => {
+  const createAppStore = jest.spyOn(storeFactory, 'createAppStore').mockClear();
+  const { user } = await openNote({ id: 'note' });
+  const store = createAppStore.mock.results[0]?.value;
+
+  await act(() => store.getState().removeNote('note'));
+
+  expect(screen.getByText('This note is gone')).toBeOnTheScreen();
+  await user.press(getButton('Back to notes'));
+  expect(screen.getByText('No notes yet')).toBeOnTheScreen();
 });
 
 describe('actions', () => {
