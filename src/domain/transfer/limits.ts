@@ -1,4 +1,4 @@
-export const BYTES_PER_MEGABYTE = 1024 * 1024;
+const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 export const MAX_CSV_BYTE_COUNT = 20 * BYTES_PER_MEGABYTE;
 export const MAX_CSV_ROW_COUNT = 100_000;

@@ -3,10 +3,10 @@ import Callout from '../../components/display/Callout';
 import Section from '../../components/layout/Section';
 import { useMoneyFormat } from '../../context/MoneyFormatContext';
 import { useAppStore } from '../../context/StoreContext';
+import { sortProjects } from '../../domain/budget/projects';
 import { exportBudgetItems } from '../../domain/transfer/exportBudgetItems';
 import { toSafeFileName } from '../../utils/fileNames';
 import { groupBy } from '../../utils/records';
-import { compareStrings } from '../../utils/text';
 import DividedGroup from './DividedGroup';
 import ExportRow from './export/ExportRow';
 
@@ -25,26 +25,22 @@ export default function ProjectTransferSection() {
         </Callout>
       ) : (
         <DividedGroup>
-          {[...projects]
-            .sort((left, right) =>
-              compareStrings(left.createdAt, right.createdAt),
-            )
-            .map(({ id, name }) => {
-              const items = itemsByProject.get(id) ?? [];
-              return (
-                <ExportRow
-                  key={id}
-                  title={`Export ${name}`}
-                  format="csv"
-                  fileStem={toSafeFileName(name, 'Project')}
-                  recordName="item"
-                  recordCount={items.length}
-                  createBytes={() =>
-                    exportBudgetItems(items, categories, decimalSeparator)
-                  }
-                />
-              );
-            })}
+          {sortProjects(projects).map(({ id, name }) => {
+            const items = itemsByProject.get(id) ?? [];
+            return (
+              <ExportRow
+                key={id}
+                title={`Export ${name}`}
+                format="csv"
+                fileStem={toSafeFileName(name, 'Project')}
+                recordName="item"
+                recordCount={items.length}
+                createBytes={() =>
+                  exportBudgetItems(items, categories, decimalSeparator)
+                }
+              />
+            );
+          })}
         </DividedGroup>
       )}
     </Section>
