@@ -23,6 +23,9 @@ export const FORMATS: readonly Format[] = [
   'codeBlock',
 ];
 
+/** Bounds the work per keystroke. A longer line is pasted data, not prose with emphasis. */
+const MAX_SCANNED_LINE_LENGTH = 10_000;
+
 function isEmphasis(format: Format): format is Emphasis {
   return format === 'bold' || format === 'italic';
 }
@@ -49,6 +52,9 @@ export function listActiveFormats(value: SelectedText): Format[] {
   return FORMATS.filter(format => {
     if (!isEmphasis(format)) {
       return format !== 'codeBlock' && hasLineFormat(line, format);
+    }
+    if (line.text.length > MAX_SCANNED_LINE_LENGTH) {
+      return false;
     }
     // A cursor that touches a span from outside types plain text.
     const span = findEnclosingSpan(value, format);
