@@ -1,4 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  KeyboardController,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
 import * as noteSummary from '../../../src/domain/notes/noteSummary';
 import * as createAppStoreModule from '../../../src/store/createAppStore';
 import {
@@ -239,6 +243,30 @@ describe('editing', () => {
       screen.getByText(/A note holds up to 200,000 characters/),
     ).toBeOnTheScreen();
     expect(getBody()).toHaveDisplayValue('Passports');
+  });
+});
+
+describe('with little height above the keyboard', () => {
+  const useKeyboardStateMock = jest.mocked(useKeyboardState);
+  const defaultImplementation = useKeyboardStateMock.getMockImplementation();
+  afterEach(() =>
+    useKeyboardStateMock.mockImplementation(defaultImplementation),
+  );
+
+  it('gives the room of the title to the body and offers to hide the keyboard', async () => {
+    await openNewNote();
+    useKeyboardStateMock.mockImplementation(selector =>
+      selector?.({
+        ...KeyboardController.state(),
+        isVisible: true,
+        height: 500,
+      }),
+    );
+
+    await fireEvent(getBody(), 'focus');
+
+    expect(screen.queryByLabelText('Title')).not.toBeOnTheScreen();
+    expect(getButton('Hide keyboard')).toBeOnTheScreen();
   });
 });
 

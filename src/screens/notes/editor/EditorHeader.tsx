@@ -7,7 +7,7 @@ import Button from '../../../components/controls/Button';
 import IconButton from '../../../components/controls/IconButton';
 import StackHeader from '../../../components/layout/StackHeader';
 import type { EditorAction } from '../../../domain/notes/editing/editorState';
-import { spacing } from '../../../theme/tokens';
+import { sizes, spacing } from '../../../theme/tokens';
 import SaveStatusLabel from './SaveStatusLabel';
 import type { SaveStatus } from './useAutosave';
 
@@ -27,6 +27,7 @@ function EditorHeader({
   const navigation = useNavigation();
   return (
     <StackHeader>
+      <Heading accessible role="heading" aria-label="Note editor" />
       <SaveStatusLabel status={saveStatus} />
       <IconButton
         label="Undo"
@@ -46,6 +47,13 @@ function EditorHeader({
 }
 
 export default memo(EditorHeader);
+
+// Names the screen for screen readers; the title field is its visible heading.
+const Heading = styled.View`
+  flex: 1;
+  align-self: stretch;
+  min-width: ${sizes.border}px;
+`;
 
 const DoneButton = styled(Button)`
   margin: 0 ${spacing.xs}px;

@@ -97,7 +97,11 @@ export default function NoteEditor({ noteId }: { noteId: string | undefined }) {
         dispatch={dispatch}
         onFocusChange={setIsBodyFocused}
       />
-      <FormatToolbar activeFormats={activeFormats} onToggle={toggleFormat} />
+      <FormatToolbar
+        activeFormats={activeFormats}
+        onToggle={toggleFormat}
+        canHideKeyboard={areDetailsHidden}
+      />
     </KeyboardAvoidingView>
   );
 }

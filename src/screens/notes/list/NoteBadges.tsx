@@ -5,14 +5,17 @@ import AppIcon from '../../../components/display/AppIcon';
 import AppText from '../../../components/display/AppText';
 import ProgressBar from '../../../components/display/ProgressBar';
 import type { NoteSummary } from '../../../domain/notes/noteSummary';
-import { radius, spacing } from '../../../theme/tokens';
+import { radius, sizes, spacing } from '../../../theme/tokens';
 
 /** The checklist progress and the code language of a tile. */
 function NoteBadges({ summary }: { summary: NoteSummary }) {
   const { colors } = useTheme();
   const { taskCount, doneTaskCount, codeLanguage } = summary;
+  if (taskCount === 0 && codeLanguage === undefined) {
+    return null;
+  }
   return (
-    <>
+    <Row>
       {taskCount > 0 && (
         <Progress>
           <BarArea>
@@ -36,25 +39,33 @@ function NoteBadges({ summary }: { summary: NoteSummary }) {
           </Language>
         </CodeBadge>
       )}
-    </>
+    </Row>
   );
 }
 
 export default memo(NoteBadges);
 
+const Row = styled.View`
+  flex-direction: row;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: ${spacing.sm}px;
+`;
+
 const Progress = styled.View`
+  flex-grow: 1;
   flex-direction: row;
   align-items: center;
   gap: ${spacing.sm}px;
 `;
 
 const BarArea = styled.View`
-  flex: 1;
+  flex-grow: 1;
+  min-width: ${sizes.touchTarget}px;
 `;
 
 const CodeBadge = styled.View`
   flex-direction: row;
-  align-self: flex-start;
   align-items: center;
   gap: ${spacing.xs}px;
   max-width: 100%;

@@ -31,6 +31,7 @@ function NoteList({ notes, filter, terms }: NoteListProps) {
   const listRef = useRef<FlashListRef<Note>>(null);
   const isGrid = layout === 'grid' && !isSingleColumn;
   const isCompact = layout === 'compact';
+  const previewLineCount = isGrid || isSingleColumn ? 4 : 2;
   // A tile brings half of the gap to its neighbours as its own margin.
   const itemMargin = isCompact ? 0 : CARD_GAP / 2;
 
@@ -47,7 +48,7 @@ function NoteList({ notes, filter, terms }: NoteListProps) {
         isLast={index === notes.length - 1}
       />
     ) : (
-      <NoteTile note={item} terms={terms} previewLineCount={isGrid ? 4 : 2} />
+      <NoteTile note={item} terms={terms} previewLineCount={previewLineCount} />
     );
   }
 

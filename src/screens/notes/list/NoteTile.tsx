@@ -1,13 +1,12 @@
 import { memo } from 'react';
 import styled from 'styled-components/native';
 import Touchable from '../../../components/controls/Touchable';
-import AppText from '../../../components/display/AppText';
-import ColorDot from '../../../components/display/ColorDot';
 import { glassSurface } from '../../../components/layout/Card';
 import type { Note } from '../../../domain/notes/schemas';
 import { CARD_GAP, spacing } from '../../../theme/tokens';
 import HighlightedText from './HighlightedText';
 import NoteBadges from './NoteBadges';
+import NoteTileFooter from './NoteTileFooter';
 import StarMark from './StarMark';
 import { useNoteItem } from './useNoteItem';
 
@@ -50,23 +49,11 @@ function NoteTile({ note, terms, previewLineCount }: NoteTileProps) {
         </HighlightedText>
       )}
       <NoteBadges summary={summary} />
-      <Footer>
-        {category && (
-          <Category>
-            <ColorDot color={category.color} />
-            <CategoryName
-              variant="caption"
-              color="onSurfaceVariant"
-              numberOfLines={2}
-            >
-              {category.name}
-            </CategoryName>
-          </Category>
-        )}
-        <AppText variant="caption" color="onSurfaceVariant">
-          {dateText}
-        </AppText>
-      </Footer>
+      <NoteTileFooter
+        categoryName={category?.name}
+        categoryColor={category?.color}
+        dateText={dateText}
+      />
     </Surface>
   );
 }
@@ -91,24 +78,4 @@ const TitleArea = styled.View`
 
 const StarArea = styled.View`
   padding-top: ${({ theme }) => spacing.xs * theme.fontScale - 1}px;
-`;
-
-const Footer = styled.View`
-  flex-direction: row;
-  flex-wrap: wrap;
-  justify-content: space-between;
-  column-gap: ${spacing.sm}px;
-  row-gap: ${spacing.xs}px;
-  padding-top: ${spacing.xxs}px;
-`;
-
-const Category = styled.View`
-  flex-direction: row;
-  align-items: center;
-  gap: ${spacing.sm - spacing.xxs}px;
-  max-width: 100%;
-`;
-
-const CategoryName = styled(AppText)`
-  flex-shrink: 1;
 `;
