@@ -22,6 +22,9 @@ import {
   getSettingsKey,
 } from './keys';
 
+/** Lets the native side read while JavaScript validates, and bounds the raw values in memory. */
+const CONCURRENT_READ_COUNT = 4;
+
 const versionedSchema = v.object({ schemaVersion: schemaVersionSchema });
 
 export class NewerStorageError extends Error {
@@ -100,16 +103,13 @@ export async function readGeneration(
   }
 
   const keysByPrefix = groupBy(allKeys, getKeyPrefix);
-  // The batches run concurrently: the native side reads one while JavaScript validates another.
-  await Promise.all(
-    COLLECTION_NAMES.flatMap(name => {
-      const keys =
-        keysByPrefix.get(getCollectionPrefix(generation, name)) ?? [];
-      return splitIntoBatches(keys, BATCH_SIZE).map(batch =>
-        readBatch(name, batch),
-      );
-    }),
-  );
+  for (const name of COLLECTION_NAMES) {
+    const keys = keysByPrefix.get(getCollectionPrefix(generation, name)) ?? [];
+    const batches = splitIntoBatches(keys, BATCH_SIZE);
+    for (const group of splitIntoBatches(batches, CONCURRENT_READ_COUNT)) {
+      await Promise.all(group.map(batch => readBatch(name, batch)));
+    }
+  }
 
   const settings = parseValue(migratedSettingsSchema, rawSettings);
   if (!settings && typeof rawSettings === 'string') {

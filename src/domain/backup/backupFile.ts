@@ -1,3 +1,6 @@
+import { splitIntoBatches } from '../../utils/batches';
+import { sumBy } from '../../utils/records';
+import { COLLECTION_NAMES, type Collections } from '../appData';
 import { repairReferences } from '../repairReferences';
 import { SCHEMA_VERSION } from '../settings/schemas';
 import {
@@ -8,6 +11,8 @@ import {
   type Backup,
 } from './format';
 import { FOREIGN_FILE_MESSAGE, validateBackup } from './validateBackup';
+
+const CHUNK_RECORD_COUNT = 100;
 
 interface BackupFileOptions {
   /** Receives the fraction of the records that is validated. */
@@ -49,6 +54,23 @@ export async function parseBackup(
   return { exportedAt, data: repairReferences(data) };
 }
 
+/** Encodes `{ ...header, ...collections }` as JSON in chunks: one string would take twice the file's size in memory. */
+function encodeChunks(header: object, collections: Collections): Uint8Array[] {
+  const encoder = new TextEncoder();
+  const chunks = [encoder.encode(JSON.stringify(header).slice(0, -1))];
+  for (const name of COLLECTION_NAMES) {
+    chunks.push(encoder.encode(`,"${name}":[`));
+    splitIntoBatches<object>(collections[name], CHUNK_RECORD_COUNT).forEach(
+      (batch, index) => {
+        const records = JSON.stringify(batch).slice(1, -1);
+        chunks.push(encoder.encode(index === 0 ? records : `,${records}`));
+      },
+    );
+    chunks.push(encoder.encode(']'));
+  }
+  return [...chunks, encoder.encode('}')];
+}
+
 /** Returns the content of a backup file. Throws `BackupError` if restore would refuse it. */
 export async function serializeBackup(
   { exportedAt, data }: Backup,
@@ -64,13 +86,21 @@ export async function serializeBackup(
   };
   // Validation also omits every property of `data` that is not part of the format.
   const backup = await validateBackup({ ...data, ...header }, onProgress);
-  const bytes = new TextEncoder().encode(
-    JSON.stringify({ ...header, ...backup.data }),
+  const chunks = encodeChunks(
+    { ...header, settings: backup.data.settings },
+    backup.data,
   );
-  if (bytes.length > maxByteCount) {
+  const byteCount = sumBy(chunks, chunk => chunk.length);
+  if (byteCount > maxByteCount) {
     throw new BackupError(
       `Your data is over the ${MAX_BACKUP_MEGABYTES} MB that a backup can hold. Export your notes, delete the largest ones, then try again.`,
     );
+  }
+  const bytes = new Uint8Array(byteCount);
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
   }
   return bytes;
 }
