@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { buildAppData, buildNote } from '../test/factories';
 import version1Backup from '../test/fixtures/version1Backup.json';
-import { openApp, pressBackButton, restartApp } from './support/app';
+import { openApp, restartApp } from './support/app';
 import { chooseFiles, readDownload } from './support/files';
 import { expect, test } from './support/test';
 
@@ -33,7 +33,7 @@ test('acceptance: deleted notes return from an exported backup', async ({
   await openSettings(page);
   const file = await readDownload(getButton(page, 'Export backup'));
   expect(file.name).toMatch(/^ringleaf-backup-\d{4}-\d\d-\d\d\.json$/);
-  await pressBackButton(page);
+  await getButton(page, 'Back').tap();
   await deleteNote(page, 'Recipes');
   await deleteNote(page, 'Ideas');
   await expect(page.getByText('No notes yet')).toBeVisible();

@@ -161,6 +161,47 @@ describe('restore', () => {
     expect(screen.queryByText('Restore a backup')).not.toBeOnTheScreen();
   });
 
+  it('acceptance: a deleted note returns from an exported backup', async () => {
+    const { user, services } = await renderSettings();
+    await user.press(getButton('Export backup'));
+    services.filePicker.selectFiles({
+      'backup.json': services.fileSystem.readText(BACKUP_FILE.path),
+    });
+    await user.press(getButton('Back'));
+    await user.press(screen.getByText('Packing list'));
+    await user.press(getButton('Delete'));
+    await user.press(getButton('Delete'));
+    expect((await readStoredData(services)).notes).toEqual([]);
+
+    await user.press(screen.getByRole('tab', { name: 'Settings' }));
+    await user.press(getButton('Restore backup'));
+    await user.press(getButton('Restore'));
+    await user.press(await screen.findByRole('button', { name: 'Back' }));
+
+    expect(screen.getByText('Packing list')).toBeOnTheScreen();
+    expect(listIds((await readStoredData(services)).notes)).toEqual([
+      'current',
+    ]);
+  });
+
+  it('withdraws Undo for an expense of the replaced data', async () => {
+    const { user, services } = await renderApp({
+      initialTab: 'Expenses',
+      data: { expenses: [buildExpense({ note: 'Lunch' })] },
+    });
+    services.filePicker.selectFiles({ 'backup.json': BACKUP_TEXT });
+    await user.press(screen.getByText('Lunch'));
+    await user.press(getButton('Delete'));
+    await user.press(screen.getByRole('tab', { name: 'Settings' }));
+    await user.press(getButton('Restore backup'));
+    expect(getButton('Undo')).toBeOnTheScreen();
+
+    await user.press(getButton('Restore'));
+
+    expect(await screen.findByText('Backup restored')).toBeOnTheScreen();
+    expect(screen.queryByText('Undo')).not.toBeOnTheScreen();
+  });
+
   it('acceptance: bad JSON shows the error and leaves the data untouched', async () => {
     const { services } = await pickBackup(BACKUP_TEXT.slice(0, 99));
 

@@ -35,7 +35,7 @@ export default function RecordCountTable({
   const { fontScale } = useTheme();
   const { isSingleColumn } = useLayout();
   const countStyle = isSingleColumn
-    ? { flex: 1 }
+    ? ({ minWidth: '50%' } as const)
     : { minWidth: COUNT_COLUMN_WIDTH * fontScale };
   const rows = DISPLAY_ORDER.filter(
     name =>

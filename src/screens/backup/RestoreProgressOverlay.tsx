@@ -1,9 +1,10 @@
-import { useTheme } from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 import AppText from '../../components/display/AppText';
 import ProgressBar from '../../components/display/ProgressBar';
 import DialogFrame from '../../components/overlays/DialogFrame';
 import { useHardwareBack } from '../../components/overlays/useHardwareBack';
 import type { RestoreProgress } from '../../store/storageSlice';
+import { spacing } from '../../theme/tokens';
 
 const TITLES = {
   reading: 'Checking the backup',
@@ -20,19 +21,27 @@ export default function RestoreProgressOverlay({
 
   const percent = Math.floor(fraction * 100);
   return (
-    <DialogFrame
-      accessible
-      role="progressbar"
-      aria-label={TITLES[stage]}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-    >
-      <AppText variant="section">{TITLES[stage]}</AppText>
-      <ProgressBar ratio={fraction} color={colors.primary} />
-      <AppText color="onSurfaceVariant" isTabular>
-        {percent}% done
+    <DialogFrame role="alertdialog" aria-label={TITLES[stage]}>
+      <AppText role="heading" variant="section">
+        {TITLES[stage]}
       </AppText>
+      <Progress
+        accessible
+        role="progressbar"
+        aria-label={TITLES[stage]}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+      >
+        <ProgressBar ratio={fraction} color={colors.primary} />
+        <AppText variant="secondary" color="onSurfaceVariant" isTabular>
+          {percent}% done
+        </AppText>
+      </Progress>
     </DialogFrame>
   );
 }
+
+const Progress = styled.View`
+  gap: ${spacing.sm}px;
+`;
