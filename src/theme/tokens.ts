@@ -43,7 +43,7 @@ export const CARD_INSET = spacing.lg + sizes.border;
 export const iconSizes = {
   small: 16,
   medium: 20,
-  large: 24,
+  large: 22,
   hero: 36,
 } as const;
 

@@ -1,5 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
@@ -19,6 +21,8 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Marks a row that opens a screen or a sheet. */
   hasChevron?: boolean;
+  /** Defined for one of several exclusive choices, which makes the row a radio button. */
+  isChecked?: boolean;
   isDestructive?: boolean;
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
@@ -34,6 +38,7 @@ export default function ListRow({
   icon,
   leading,
   hasChevron = false,
+  isChecked,
   isDestructive = false,
   isDisabled = false,
   isBusy = false,
@@ -42,12 +47,18 @@ export default function ListRow({
   return (
     <Target
       label={title}
+      role={isChecked === undefined ? 'button' : 'radio'}
+      aria-checked={isChecked}
       accessibilityHint={[value, subtitle].filter(Boolean).join(', ')}
       aria-busy={isBusy}
       disabled={isDisabled}
       onPress={isBusy ? undefined : onPress}
     >
       {leading}
+      {isChecked === true && (
+        <AppIcon icon={CircleCheck} size="large" color={colors.primary} />
+      )}
+      {isChecked === false && <AppIcon icon={Circle} size="large" />}
       {icon && (
         <AppIcon
           icon={icon}

@@ -3,7 +3,9 @@ import { parseAmount } from '../../utils/amountInput';
 import AppText from '../display/AppText';
 import TextField, { type TextFieldProps } from './TextField';
 
+/** With these caps, the largest amount and the widest symbol fit on the narrowest phone. */
 const MAX_SYMBOL_SCALE = 1.2;
+const MAX_AMOUNT_SCALE = 1.35;
 
 interface AmountFieldProps extends TextFieldProps {
   /** The text as typed. Convert with `formatAmountInput` and `parseAmount`. */
@@ -25,6 +27,7 @@ export default function AmountField({
   return (
     <TextField
       {...fieldProps}
+      maxScale={MAX_AMOUNT_SCALE}
       inputMode="decimal"
       font={fieldProps.value === '' ? 'regular' : 'semibold'}
       placeholder={placeholder}

@@ -18,6 +18,8 @@ export interface AppTextInputProps extends TextInputProps {
   label: string;
   variant?: TextVariant;
   font?: FontName;
+  /** Caps the system font scale, for a value that must stay whole in a narrow field. */
+  maxScale?: number;
   ref?: Ref<TextInputInstance>;
 }
 
@@ -26,11 +28,16 @@ export default function AppTextInput({
   label,
   variant = 'noteBody',
   font,
+  maxScale = Infinity,
   style,
   ...inputProps
 }: AppTextInputProps) {
-  const { colors, isDark } = useTheme();
-  const { lineHeight, ...textStyle } = getTextStyle(variant, font);
+  const { colors, isDark, fontScale } = useTheme();
+  const { lineHeight, ...textStyle } = getTextStyle(
+    variant,
+    font,
+    Math.min(1, maxScale / fontScale),
+  );
   return (
     <Input
       aria-label={label}
