@@ -4,8 +4,9 @@ import type { LinkReferences } from './rows';
 
 /** A list level counts twice: the list and its item. */
 const MAX_NESTING = 130;
-/** Line visits plus tokens. A note of the maximum length with one-letter checklist items fits. */
-const MAX_STEP_COUNT = 250_000;
+/** A note of the maximum length with one-letter checklist items stays within both counts. */
+const MAX_LINE_VISIT_COUNT = 110_000;
+const MAX_TOKEN_COUNT = 180_000;
 
 class ParseLimitError extends Error {}
 
@@ -13,9 +14,13 @@ class ParseLimitError extends Error {}
 function enforceLimits({ env, level, tokens }: StateBlock): boolean {
   const visitCount = Number(env.visitCount) + 1;
   env.visitCount = visitCount;
-  if (level > MAX_NESTING || visitCount + tokens.length > MAX_STEP_COUNT) {
+  if (
+    level > MAX_NESTING ||
+    visitCount > MAX_LINE_VISIT_COUNT ||
+    tokens.length > MAX_TOKEN_COUNT
+  ) {
     throw new ParseLimitError(
-      `Parse limit exceeded: level ${level}, visitCount ${visitCount}`,
+      `Parse limit exceeded: level ${level}, visitCount ${visitCount}, tokenCount ${tokens.length}`,
     );
   }
   return false;
