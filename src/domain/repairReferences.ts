@@ -1,12 +1,13 @@
 import { findRecord, indexById, type Identified } from '../utils/records';
 import type { AppData } from './appData';
+import { UNCATEGORISED_NAME } from './budget/categories';
 import type { BudgetCategory, Project } from './budget/schemas';
 import { findCategoryByName } from './categoryNames';
 import type { ExpenseCategory } from './expenses/schemas';
 
 const FALLBACK_EXPENSE_CATEGORY: ExpenseCategory = {
   id: 'uncategorised',
-  name: 'Uncategorised',
+  name: UNCATEGORISED_NAME,
   icon: 'shapes',
 };
 
@@ -68,7 +69,7 @@ function repairBudgetItems(data: AppData) {
     const fallback: BudgetCategory = {
       id: `${FALLBACK_EXPENSE_CATEGORY.id}-${projectId}`,
       projectId,
-      name: FALLBACK_EXPENSE_CATEGORY.name,
+      name: UNCATEGORISED_NAME,
     };
     const fallbackId =
       fallbackIds.get(projectId) ??
