@@ -1,3 +1,4 @@
+import ListRow from '../../../components/controls/ListRow';
 import { useCloseSheet } from '../../../components/overlays/OverlayContext';
 import Sheet from '../../../components/overlays/Sheet';
 import {
@@ -6,7 +7,6 @@ import {
   type ExpenseTable,
 } from '../../../domain/transfer/expenses/expenseTable';
 import DividedGroup from '../DividedGroup';
-import ChoiceRow from './ChoiceRow';
 
 interface ColumnChoiceSheetProps {
   title: string;
@@ -43,10 +43,10 @@ export default function ColumnChoiceSheet({
     <Sheet title={title}>
       <DividedGroup role="radiogroup" aria-label={title}>
         {[...noColumn, ...columns].map(({ index, label, example }) => (
-          <ChoiceRow
+          <ListRow
             key={String(index)}
-            label={label}
-            example={example}
+            title={label}
+            subtitle={example}
             isChecked={index === selectedIndex}
             onPress={() => selectColumn(index)}
           />

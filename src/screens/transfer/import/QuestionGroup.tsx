@@ -1,4 +1,5 @@
 import styled from 'styled-components/native';
+import ListRow from '../../../components/controls/ListRow';
 import AppText from '../../../components/display/AppText';
 import type {
   FileConventions,
@@ -6,7 +7,6 @@ import type {
 } from '../../../domain/transfer/expenses/conventions';
 import { spacing } from '../../../theme/tokens';
 import DividedGroup from '../DividedGroup';
-import ChoiceRow from './ChoiceRow';
 
 interface QuestionGroupProps {
   question: ImportQuestion;
@@ -26,10 +26,10 @@ export default function QuestionGroup({
       </AppText>
       <DividedGroup role="radiogroup" aria-label={prompt}>
         {options.map(({ label, example, answer }) => (
-          <ChoiceRow
+          <ListRow
             key={label}
-            label={label}
-            example={example}
+            title={label}
+            subtitle={example}
             isChecked={answer[convention] === answers[convention]}
             onPress={() => onAnswer(answer)}
           />
