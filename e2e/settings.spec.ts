@@ -1,4 +1,6 @@
+import { buildBeachTrip } from '../test/fixtures/beachTrip';
 import { openApp, restartApp } from './support/app';
+import { getButton, getTab } from './support/locators';
 import { expect, test } from './support/test';
 
 test('acceptance: Auto turns dark with the system, without a restart', async ({
@@ -39,4 +41,21 @@ test('the theme survives a restart', async ({ page }) => {
   await expect(
     page.getByRole('heading', { name: 'Notes', exact: true }),
   ).toHaveCSS('color', 'rgb(250, 242, 224)');
+});
+
+test('acceptance: picking € relabels the amounts and keeps their values', async ({
+  page,
+}) => {
+  const spentFigure = page.getByRole('group', { name: /^Spent:/ });
+  await openApp(page, { data: buildBeachTrip() });
+  await getTab(page, 'Budget').tap();
+  await expect(spentFigure).toHaveText('Spent$750');
+
+  await getTab(page, 'Settings').tap();
+  await getButton(page, 'Currency').tap();
+  await getButton(page, '€ Euro').tap();
+  await getButton(page, 'Close').tap();
+  await getButton(page, 'Back').tap();
+
+  await expect(spentFigure).toHaveText('Spent€750');
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Appearance } from 'react-native';
-import { buildSettings } from '../../../test/factories';
+import { buildExpense, buildSettings } from '../../../test/factories';
 import {
   readStoredData,
   relaunchApp,
@@ -50,6 +50,22 @@ describe('theme', () => {
 });
 
 describe('currency', () => {
+  it('acceptance: picking € relabels the amounts and keeps their values', async () => {
+    const { user } = await renderApp({
+      data: { expenses: [buildExpense({ note: 'Lunch', amount: 4550 })] },
+      initialTab: 'Expenses',
+    });
+
+    await user.press(screen.getByRole('tab', { name: 'Settings' }));
+    for (const name of ['Currency', '€ Euro', 'Close', 'Back']) {
+      await user.press(screen.getByRole('button', { name }));
+    }
+
+    expect(
+      screen.getByRole('button', { name: 'Lunch, Food, €45.50' }),
+    ).toBeOnTheScreen();
+  });
+
   it('relabels the sample with one tap', async () => {
     const { user } = await openSetting('Currency');
 
