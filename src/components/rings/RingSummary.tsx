@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import styled from 'styled-components/native';
 import { CARD_INSET, spacing } from '../../theme/tokens';
+import { estimateFigureWidth } from '../../theme/typography';
 import { useLayout } from '../../theme/useLayout';
 import ConcentricRings from './ConcentricRings';
 import RingLegendRow, { type LabelledRing } from './RingLegendRow';
@@ -8,6 +9,7 @@ import RingLegendRow, { type LabelledRing } from './RingLegendRow';
 const MAX_INLINE_RING_SIZE = 168;
 const STACKED_RING_SIZE = 200;
 const RING_TO_CARD_WIDTH_RATIO = 0.5;
+const MIN_LEGIBLE_FONT_SIZE = 11;
 
 /** Rings with a legend, for a full-width `Card`. `children` is the text in the centre. */
 export default function RingSummary({
@@ -16,12 +18,22 @@ export default function RingSummary({
 }: PropsWithChildren<{ rings: readonly LabelledRing[] }>) {
   const { contentWidth, isSingleColumn } = useLayout();
   const width = contentWidth - 2 * CARD_INSET;
-  const ringSize = isSingleColumn
-    ? STACKED_RING_SIZE
-    : Math.min(width * RING_TO_CARD_WIDTH_RATIO, MAX_INLINE_RING_SIZE);
-  const legendWidth = isSingleColumn ? width : width - ringSize - spacing.lg;
+  const inlineRingSize = Math.min(
+    width * RING_TO_CARD_WIDTH_RATIO,
+    MAX_INLINE_RING_SIZE,
+  );
+  const inlineLegendWidth = width - inlineRingSize - spacing.lg;
+  const isStacked =
+    isSingleColumn ||
+    rings.some(
+      ring =>
+        estimateFigureWidth(ring.detailText) * MIN_LEGIBLE_FONT_SIZE >
+        inlineLegendWidth,
+    );
+  const ringSize = isStacked ? STACKED_RING_SIZE : inlineRingSize;
+  const legendWidth = isStacked ? width : inlineLegendWidth;
   return (
-    <Container $isStacked={isSingleColumn}>
+    <Container $isStacked={isStacked}>
       <ConcentricRings rings={rings} size={ringSize}>
         {children}
       </ConcentricRings>
