@@ -47,8 +47,17 @@ const BOUNDARY = { fixtures: ['boundary-values' as const] };
 
 defineStates([
   { name: 'expenses-month', open: createOpener() },
-  { name: 'expenses-month-german', locale: 'de-DE', open: createOpener() },
+  {
+    name: 'expenses-month-german',
+    fixtures: ['sample'],
+    locale: 'de-DE',
+    open: createOpener(),
+  },
   { name: 'expenses-month-empty', ...EMPTY, open: createOpener() },
+  {
+    name: 'expenses-month-no-goal',
+    open: createOpener('Goals', 'Clear these goals', 'Save'),
+  },
   { name: 'expenses-month-previous', open: createOpener('Previous month') },
   {
     name: 'expenses-month-category-goals-only',
@@ -57,7 +66,22 @@ defineStates([
   {
     name: 'expenses-month-all-goals',
     ...BOUNDARY,
-    open: createOpener('Show all goals'),
+    open: createOpener(
+      'Goals',
+      page => page.getByRole('textbox').last().fill('500'),
+      'Save',
+      'Show all goals',
+    ),
+  },
+  {
+    name: 'expenses-month-goal-bars',
+    fixtures: ['sample'],
+    open: createOpener(
+      'Goals',
+      fillField('Bills goal', '300'),
+      fillField('Other goal', '150'),
+      'Save',
+    ),
   },
   { name: 'expenses-swipe', open: createOpener(swipeFirstRow) },
   {

@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 import Svg, { Line } from 'react-native-svg';
 import styled, { useTheme } from 'styled-components/native';
 import { useMoneyFormat } from '../../context/MoneyFormatContext';
-import { sizes, spacing } from '../../theme/tokens';
+import { CARD_INSET, spacing } from '../../theme/tokens';
 import { typography } from '../../theme/typography';
 import { useLayout } from '../../theme/useLayout';
 import type { MinorUnits } from '../../utils/money';
 import AppText from '../display/AppText';
 import { formatAxisTick, listAxisTicks } from './amountAxis';
 
-const CARD_INSET = spacing.lg + sizes.border;
 const AXIS_WIDTH = 36;
 const PLOT_HEIGHT = 152;
 /** Leaves room for the top tick's label and for a marker at the edge. */

@@ -55,16 +55,25 @@ export default function CumulativeLineChart({
   const previousColor = withOpacity(colors.onSurfaceVariant, opacities.scrim);
 
   const legend: LegendEntry[] = [
-    { text: `${current.label} ${format(total)}`, color },
+    { label: current.label, amountText: format(total), color },
     {
-      text: `${previous.label} ${format(previousTotal)}`,
+      label: previous.label,
+      amountText: format(previousTotal),
       color: previousColor,
     },
   ];
   if (goal !== undefined) {
-    const text = `Goal ${format(goal)}`;
-    legend.push({ text, color: colors.onSurface, isDashed: true });
+    legend.push({
+      label: 'Goal',
+      amountText: format(goal),
+      color: colors.onSurface,
+      isDashed: true,
+    });
   }
+
+  const descriptions = legend.map(
+    ({ label, amountText }) => `${label} ${amountText}`,
+  );
 
   function renderMarks({ getX, getY }: PlotScale) {
     const listPoints = ({ totals }: DailySeries) =>
@@ -103,7 +112,7 @@ export default function CumulativeLineChart({
   return (
     <>
       <AmountPlot
-        description={`Running total: ${legend.map(({ text }) => text).join(', ')}`}
+        description={`Running total: ${descriptions.join(', ')}`}
         maxAmount={Math.max(total, previousTotal)}
         referenceAmount={goal}
         xLabels={[...LABELLED_DAYS, dayCount].map(day => ({

@@ -34,12 +34,20 @@ export default function MonthlyColumnChart({
     ({ month, total }) => `${formatMonth(month)} ${format(total)}`,
   );
 
-  const legend: LegendEntry[] = descriptions
+  const legend: LegendEntry[] = columns
     .slice(lastIndex)
-    .map(text => ({ text, color }));
+    .map(({ month, total }) => ({
+      label: formatDate(month, 'MMM'),
+      amountText: format(total),
+      color,
+    }));
   if (average !== undefined) {
-    const text = `Average ${format(average)}`;
-    legend.push({ text, color: colors.onSurface, isDashed: true });
+    legend.push({
+      label: 'Average',
+      amountText: format(average),
+      color: colors.onSurface,
+      isDashed: true,
+    });
   }
 
   function renderMarks({ getX, getY }: PlotScale) {

@@ -1,13 +1,16 @@
 import Svg, { Line } from 'react-native-svg';
 import styled from 'styled-components/native';
-import { spacing } from '../../theme/tokens';
+import { CARD_INSET, spacing } from '../../theme/tokens';
+import { useLayout } from '../../theme/useLayout';
 import AppText from '../display/AppText';
+import FittedText from '../display/FittedText';
 
 const SWATCH_WIDTH = spacing.lg;
 const SWATCH_HEIGHT = 3;
 
 export interface LegendEntry {
-  text: string;
+  label: string;
+  amountText: string;
   color: string;
   /** Marks the reference line of an `AmountPlot`. */
   isDashed?: boolean;
@@ -18,10 +21,11 @@ export default function PlotLegend({
 }: {
   entries: readonly LegendEntry[];
 }) {
+  const width = useLayout().contentWidth - 2 * CARD_INSET;
   return (
     <Entries>
-      {entries.map(({ text, color, isDashed }) => (
-        <Entry key={text}>
+      {entries.map(({ label, amountText, color, isDashed }) => (
+        <Entry key={label} accessible>
           <Svg width={SWATCH_WIDTH} height={SWATCH_HEIGHT}>
             <Line
               x2={SWATCH_WIDTH}
@@ -32,9 +36,12 @@ export default function PlotLegend({
               strokeDasharray={isDashed ? [spacing.xs, spacing.xxs] : undefined}
             />
           </Svg>
-          <Name variant="caption" color="onSurfaceVariant">
-            {text}
-          </Name>
+          <AppText variant="caption" color="onSurfaceVariant">
+            {label}
+          </AppText>
+          <FittedText variant="caption" font="semibold" width={width}>
+            {amountText}
+          </FittedText>
         </Entry>
       ))}
     </Entries>
@@ -51,10 +58,7 @@ const Entries = styled.View`
 const Entry = styled.View`
   flex-direction: row;
   align-items: center;
+  flex-wrap: wrap;
   max-width: 100%;
-  gap: ${spacing.sm - spacing.xxs}px;
-`;
-
-const Name = styled(AppText)`
-  flex-shrink: 1;
+  column-gap: ${spacing.sm - spacing.xxs}px;
 `;

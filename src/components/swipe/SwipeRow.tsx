@@ -46,11 +46,11 @@ export default function SwipeRow({
 
   // Reads `rowKey` from a ref, so that recycling does not reconfigure the native gesture.
   const handleOpenChange = useCallback(
-    (isOpening: boolean) => {
-      if (isOpening) {
+    (shouldOpen: boolean) => {
+      if (shouldOpen) {
         setRevealedKey(rowKeyRef.current);
       }
-      onOpenKeyChange(isOpening ? rowKeyRef.current : null);
+      onOpenKeyChange(shouldOpen ? rowKeyRef.current : null);
     },
     [onOpenKeyChange],
   );

@@ -20,7 +20,7 @@ interface SwipeOptions {
   /** The row's horizontal translation, from `-revealWidth` to 0. */
   offset: SharedValue<number>;
   revealWidth: number;
-  /** Called with true when a swipe starts, and with false if it ends closed. */
+  /** Called with true when a swipe starts, and with the resulting state when it ends. */
   onOpenChange: (isOpen: boolean) => void;
 }
 
@@ -76,9 +76,7 @@ export function useSwipeGesture({
         'worklet';
         const isOpen = shouldSettleOpen(offset.get(), velocityX, revealWidth);
         offset.set(withTiming(isOpen ? -revealWidth : 0, SETTLE_TIMING));
-        if (!isOpen) {
-          scheduleOnRN(onOpenChange, false);
-        }
+        scheduleOnRN(onOpenChange, isOpen);
       },
     }),
     [offset, revealWidth, onOpenChange, touchOrigin],

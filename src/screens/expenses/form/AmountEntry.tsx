@@ -1,5 +1,5 @@
 import { useWindowDimensions, View } from 'react-native';
-import styled, { useTheme } from 'styled-components/native';
+import styled from 'styled-components/native';
 import AppText from '../../../components/display/AppText';
 import AppTextInput from '../../../components/fields/AppTextInput';
 import { useMoneyFormat } from '../../../context/MoneyFormatContext';
@@ -28,7 +28,6 @@ export default function AmountEntry({
   error,
   ...inputProps
 }: AmountEntryProps) {
-  const { fontScale } = useTheme();
   const { symbol, isSymbolLeading } = useMoneyFormat();
   const sheetWidth = Math.min(useWindowDimensions().width, sizes.maxSheetWidth);
 
@@ -65,13 +64,12 @@ export default function AmountEntry({
           {...inputProps}
           label="Amount"
           variant="amountEntry"
+          maxScale={scale}
           inputMode="decimal"
           placeholder={PLACEHOLDER}
           style={{
             [isSymbolLeading ? 'paddingLeft' : 'paddingRight']: padding,
             textAlign: isSymbolLeading ? 'left' : 'right',
-            // The system multiplies the size by `fontScale`, and this text is already large.
-            fontSize: (fontSize * scale) / fontScale,
             fontVariant: ['tabular-nums'],
             letterSpacing: 0,
           }}

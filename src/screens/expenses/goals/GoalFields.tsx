@@ -1,16 +1,18 @@
-import styled from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 import AppText from '../../../components/display/AppText';
 import IconTile from '../../../components/display/IconTile';
 import AmountField from '../../../components/fields/AmountField';
 import Field from '../../../components/fields/Field';
+import { useMoneyFormat } from '../../../context/MoneyFormatContext';
 import { DEFAULT_MONTH } from '../../../domain/expenses/goals';
 import { sizes, spacing } from '../../../theme/tokens';
+import { estimateFigureWidth, typography } from '../../../theme/typography';
 import { useLayout } from '../../../theme/useLayout';
 import type { StyledCategory } from '../categories/useStyledCategories';
 import type { useGoalsForm } from './useGoalsForm';
 
-/** Fits the largest amount and a one-character symbol, at a font scale of 1. */
-const AMOUNT_FIELD_WIDTH = 168;
+/** Fits the largest amount and the field's padding, at a font scale of 1. */
+const FIELD_WIDTH_WITHOUT_SYMBOL = 156;
 /** Below this `textWidth`, a category's field moves under its name. */
 const MIN_INLINE_TEXT_WIDTH = 320;
 
@@ -29,6 +31,10 @@ export default function GoalFields({
   autoFocus,
 }: GoalFieldsProps) {
   const isStacked = useLayout().textWidth < MIN_INLINE_TEXT_WIDTH;
+  const { fontScale } = useTheme();
+  const symbolWidth =
+    estimateFigureWidth(useMoneyFormat().symbol) * typography.body.fontSize;
+  const fieldWidth = (FIELD_WIDTH_WITHOUT_SYMBOL + symbolWidth) * fontScale;
 
   function getFieldProps(categoryId: string | null) {
     return {
@@ -56,7 +62,7 @@ export default function GoalFields({
               {...getFieldProps(id)}
               label={`${name} goal`}
               isLabelHidden
-              style={isStacked ? undefined : { width: AMOUNT_FIELD_WIDTH }}
+              style={isStacked ? undefined : { width: fieldWidth }}
             />
           </Row>
         ))}

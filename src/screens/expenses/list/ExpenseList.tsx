@@ -14,6 +14,8 @@ import ExpenseRow from './ExpenseRow';
 
 /** The list is laid out this many entries at a time, so its cost does not grow with `expenses`. */
 const PAGE_ENTRY_COUNT = 200;
+/** Every row within this distance of the viewport renders again when the month or query changes. */
+const DRAW_DISTANCE = 120;
 const END_REACHED_SCREEN_COUNT = 3;
 /** A row that is added at the top must appear, not stay above the viewport. */
 const KEEP_SCROLL_OFFSET = { disabled: true };
@@ -100,6 +102,7 @@ export default function ExpenseList({
       renderItem={renderEntry}
       keyExtractor={getEntryKey}
       getItemType={getEntryKind}
+      drawDistance={DRAW_DISTANCE}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}

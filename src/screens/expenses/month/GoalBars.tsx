@@ -5,11 +5,10 @@ import ProgressBar from '../../../components/display/ProgressBar';
 import RingLegendRow, {
   type LabelledRing,
 } from '../../../components/rings/RingLegendRow';
-import { sizes, spacing } from '../../../theme/tokens';
+import { CARD_INSET, spacing } from '../../../theme/tokens';
 import { useLayout } from '../../../theme/useLayout';
 
 const COLLAPSED_BAR_COUNT = 2;
-const CARD_INSET = spacing.lg + sizes.border;
 
 /** The category goals that have no ring. */
 export default function GoalBars({ bars }: { bars: readonly LabelledRing[] }) {
