@@ -72,8 +72,8 @@ export default function DonutRing({
           <G transform={`rotate(-90 ${center} ${center})`}>
             {segments.map(segment => (
               <Circle
-                {...circle}
                 key={segment.key}
+                {...circle}
                 stroke={segment.color}
                 strokeOpacity={
                   (selectedSegment ?? segment) === segment
