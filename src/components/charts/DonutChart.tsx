@@ -13,8 +13,9 @@ import { layOutSegments, type DonutSlice } from './donutSegments';
 
 const INLINE_SIZE = 144;
 const STACKED_SIZE = 200;
-/** Below this `textWidth`, the legend moves under the donut. */
-const MIN_INLINE_TEXT_WIDTH = 320;
+/** The `textWidth` that a legend beside the donut needs: without its name, and per character. */
+const INLINE_BASE_WIDTH = 260;
+const CHARACTER_WIDTH = 7;
 const MAX_CAPTION_SCALE = 1.2;
 
 interface DonutChartProps {
@@ -28,10 +29,14 @@ export default function DonutChart({ label, slices }: DonutChartProps) {
   const { colors } = useTheme();
   const { format, decimalSeparator } = useMoneyFormat();
   const [selectedKey, setSelectedKey] = useState<string>();
-  const isStacked = useLayout().textWidth < MIN_INLINE_TEXT_WIDTH;
+  const { textWidth } = useLayout();
+  const segments = layOutSegments(slices, colors.onSurfaceVariant);
+  const isStacked = segments.some(
+    segment =>
+      textWidth < INLINE_BASE_WIDTH + segment.label.length * CHARACTER_WIDTH,
+  );
   const size = isStacked ? STACKED_SIZE : INLINE_SIZE;
   const holeWidth = size * HOLE_RATIO - spacing.md;
-  const segments = layOutSegments(slices, colors.onSurfaceVariant);
   const selectedSegment = segments.find(({ key }) => key === selectedKey);
   const figure = format(
     selectedSegment?.amount ?? sumBy(slices, ({ amount }) => amount),

@@ -57,14 +57,16 @@ export default function PairedBarChart({
         <Title role="heading" variant="itemTitle">
           {title}
         </Title>
-        {legend.map(({ label, color }) => (
-          <LegendEntry key={label} aria-hidden>
-            <ColorDot color={color} />
-            <AppText variant="caption" color="onSurfaceVariant">
-              {label}
-            </AppText>
-          </LegendEntry>
-        ))}
+        <Legend aria-hidden>
+          {legend.map(({ label, color }) => (
+            <LegendEntry key={label}>
+              <ColorDot color={color} />
+              <AppText variant="caption" color="onSurfaceVariant">
+                {label}
+              </AppText>
+            </LegendEntry>
+          ))}
+        </Legend>
       </Header>
       {pairs.map(pair => (
         <PairedBarRow
@@ -94,6 +96,13 @@ const Header = styled.View`
 const Title = styled(AppText)`
   flex-grow: 1;
   flex-shrink: 1;
+`;
+
+const Legend = styled.View`
+  flex-direction: row;
+  flex-wrap: wrap;
+  flex-shrink: 1;
+  column-gap: ${spacing.sm}px;
 `;
 
 const LegendEntry = styled.View`

@@ -92,6 +92,10 @@ export default function ItemSheet(options: ItemFormOptions) {
         onChangeText={name => setValue('name', name)}
         error={isDirty ? getItemTextError('name', values.name) : undefined}
         autoFocus={!item}
+        // The name wraps so that all of it shows; Enter still ends the input.
+        multiline
+        submitBehavior="blurAndSubmit"
+        enterKeyHint="done"
       />
       <CategoryField
         projectId={values.projectId}

@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
 import Toggle from '../../../components/controls/Toggle';
-import AppText from '../../../components/display/AppText';
+import FittedText from '../../../components/display/FittedText';
 import type { FormValues } from '../../../components/fields/useFormValues';
 import { useMoneyFormat } from '../../../context/MoneyFormatContext';
 import {
@@ -11,6 +11,7 @@ import {
 import { getExcess } from '../../../domain/budget/overview';
 import { isItemPaid } from '../../../domain/budget/payments';
 import { spacing } from '../../../theme/tokens';
+import { useLayout } from '../../../theme/useLayout';
 
 /** The Paid switch, beside how far Actual exceeds Planned. */
 export default function PaidField({
@@ -19,6 +20,7 @@ export default function PaidField({
   form: FormValues<ItemValues>;
 }) {
   const { format, decimalSeparator } = useMoneyFormat();
+  const width = useLayout().contentWidth - spacing.sm;
   const draft = toItemDraft(values, decimalSeparator);
   const excess = getExcess(draft.actual, draft.planned);
 
@@ -33,9 +35,12 @@ export default function PaidField({
     <Row>
       <Toggle label="Paid" isOn={isItemPaid(draft)} onChange={setPaid} />
       {excess > 0 && (
-        <Warning variant="secondary" font="medium" color="error">
-          Over by {format(excess)}
-        </Warning>
+        <FittedText
+          variant="secondary"
+          font="medium"
+          color="error"
+          width={width}
+        >{`Over by ${format(excess)}`}</FittedText>
       )}
     </Row>
   );
@@ -47,8 +52,4 @@ const Row = styled.View`
   align-items: center;
   justify-content: space-between;
   column-gap: ${spacing.md}px;
-`;
-
-const Warning = styled(AppText)`
-  flex-shrink: 1;
 `;

@@ -52,7 +52,7 @@ export default function ProjectSheet({
     createdAt: overview?.createdAt ?? getCurrentTimestamp(),
   }));
   const { budgetText, ...fields } = values;
-  const name = values.name.trim();
+  const name = toSingleLine(values.name);
   const nameError = getFieldError(projectSchema.entries.name, name);
   const totalBudget = parseAmount(budgetText, decimalSeparator).amount;
   const canSave = nameError === undefined && totalBudget !== undefined;
@@ -98,6 +98,7 @@ export default function ProjectSheet({
         onChangeText={text => setValue('name', text)}
         error={isDirty ? nameError : undefined}
         autoFocus={!overview}
+        multiline
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => budgetInputRef.current?.focus()}

@@ -1,16 +1,13 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Target from 'lucide-react-native/icons/target';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo } from 'react';
 import styled from 'styled-components/native';
 import Button from '../../../components/controls/Button';
 import SegmentedControl from '../../../components/controls/SegmentedControl';
 import AppIcon from '../../../components/display/AppIcon';
 import AppText from '../../../components/display/AppText';
-import Callout from '../../../components/display/Callout';
 import { useOverlays } from '../../../components/overlays/OverlayContext';
-import { useMoneyFormat } from '../../../context/MoneyFormatContext';
 import { useAppStore } from '../../../context/StoreContext';
 import {
   getExcess,
@@ -24,6 +21,7 @@ import { spacing } from '../../../theme/tokens';
 import { formatShortDate } from '../../../utils/dates';
 import { PROJECT_ICONS } from '../project/projectIcons';
 import ProjectSheet from '../project/ProjectSheet';
+import ExcessWarning from './ExcessWarning';
 import FigureCards from './FigureCards';
 import RingsCard from './RingsCard';
 
@@ -35,7 +33,6 @@ const SUMMARY_SEGMENTS = [
 /** The date, the four cards or the rings, and what needs attention. */
 function ProjectSummary({ overview }: { overview: ProjectOverview }) {
   const { openSheet } = useOverlays();
-  const { format } = useMoneyFormat();
   const today = useAppStore(state => state.today);
   const mode = useAppStore(state => state.settings.budgetSummaryMode);
   const updateSettings = useAppStore(state => state.updateSettings);
@@ -65,14 +62,13 @@ function ProjectSummary({ overview }: { overview: ProjectOverview }) {
         <RingsCard overview={overview} />
       )}
       {mode === 'cards' && spentExcess > 0 && (
-        <Callout icon={TriangleAlert} isWarning>
-          Over by {format(spentExcess)}
-        </Callout>
+        <ExcessWarning label="Over by" excess={spentExcess} />
       )}
       {plannedExcess > 0 && (
-        <Callout icon={TriangleAlert} isWarning>
-          Planned exceeds the budget by {format(plannedExcess)}
-        </Callout>
+        <ExcessWarning
+          label="Planned exceeds the budget by"
+          excess={plannedExcess}
+        />
       )}
       {totalBudget === 0 && (
         <Button

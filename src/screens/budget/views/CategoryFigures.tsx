@@ -47,9 +47,19 @@ export default function CategoryFigures({
       <FittedText variant="section" font="bold" width={width}>
         {format(spent)}
       </FittedText>
-      <FittedText variant="secondary" color="onSurfaceVariant" width={width}>
-        {planned > 0 ? `of ${format(planned)} planned` : 'Nothing planned'}
-      </FittedText>
+      <AppText variant="secondary" color="onSurfaceVariant">
+        {planned > 0 ? 'of ' : 'Nothing'}
+        {planned > 0 && (
+          <FittedText
+            variant="secondary"
+            color="onSurfaceVariant"
+            width={width}
+          >
+            {format(planned)}
+          </FittedText>
+        )}
+        {' planned'}
+      </AppText>
       <BarFrame>
         <ProgressBar
           ratio={getRatio(spent, planned)}

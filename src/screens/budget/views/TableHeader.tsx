@@ -18,6 +18,12 @@ const COLUMNS: readonly { column: SortColumn; label: string }[] = [
   { column: 'paid', label: 'Paid' },
 ];
 
+const STACKED_CELL_STYLE: ViewStyle = {
+  flexGrow: 1,
+  justifyContent: 'center',
+  paddingHorizontal: spacing.xs,
+};
+
 interface TableHeaderProps {
   layout: TableLayout;
   sortOrder: SortOrder;
@@ -32,7 +38,14 @@ function getCellStyle(column: SortColumn, amountWidth: number): ViewStyle {
       return { flexGrow: 1 };
     case 'paid':
       return { width: PAID_COLUMN_WIDTH, justifyContent: 'center' };
-    default:
+    case 'planned':
+      // Gives way to the sort arrow of Category on a narrow screen.
+      return {
+        width: amountWidth,
+        flexDirection: 'row-reverse',
+        flexShrink: 1,
+      };
+    case 'actual':
       return { width: amountWidth, flexDirection: 'row-reverse' };
   }
 }
@@ -54,7 +67,11 @@ export default function TableHeader({
               key={column}
               label={`Sort by ${label}${isSorted ? `, ${direction}` : ''}`}
               aria-selected={isSorted}
-              style={!isStacked && getCellStyle(column, amountWidth)}
+              style={
+                isStacked
+                  ? STACKED_CELL_STYLE
+                  : getCellStyle(column, amountWidth)
+              }
               onPress={() => onSort(column)}
             >
               <AppText
@@ -81,9 +98,7 @@ export default function TableHeader({
 const Cells = styled.View<{ $isStacked: boolean }>`
   flex-direction: row;
   flex-wrap: ${({ $isStacked }) => ($isStacked ? 'wrap' : 'nowrap')};
-  justify-content: space-between;
-  padding-left: ${spacing.lg}px;
-  padding-right: ${({ $isStacked }) => ($isStacked ? spacing.xxs : 0)}px;
+  padding-left: ${({ $isStacked }) => ($isStacked ? 0 : spacing.lg)}px;
 `;
 
 const Cell = styled(Touchable)`

@@ -9,7 +9,7 @@ import { useLayout } from '../../../theme/useLayout';
 import { MINOR_UNITS_PER_UNIT, type MinorUnits } from '../../../utils/money';
 
 // Widths at a font scale of 1, which fit the column headings with their sort arrow.
-const MIN_NAME_WIDTH = 124;
+const MIN_NAME_WIDTH = 104;
 const MIN_AMOUNT_WIDTH = 62;
 
 export const PAID_COLUMN_WIDTH = sizes.touchTarget + spacing.xs;
