@@ -72,3 +72,9 @@ it('keeps typed text, even if invalid, when the item is marked paid', () => {
     { amountText: '600', paid: true },
   ]);
 });
+
+it('saves a pasted name on one line', () => {
+  const values = buildValues({ name: ' Garden\r\nhall\n' });
+
+  expect(toItemDraft(values, '.').name).toBe('Garden hall');
+});

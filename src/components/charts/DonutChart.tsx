@@ -14,7 +14,7 @@ import { layOutSegments, type DonutSlice } from './donutSegments';
 const INLINE_SIZE = 144;
 const STACKED_SIZE = 200;
 /** The `textWidth` that a legend beside the donut needs: without its name, and per character. */
-const INLINE_BASE_WIDTH = 260;
+const INLINE_BASE_WIDTH = 266;
 const CHARACTER_WIDTH = 7;
 const MAX_CAPTION_SCALE = 1.2;
 

@@ -1,6 +1,7 @@
 import { formatAmountInput, parseAmount } from '../../utils/amountInput';
 import { createId } from '../../utils/id';
 import { findRecord, sumBy } from '../../utils/records';
+import { toSingleLine } from './singleLine';
 import { getFieldError, positiveAmountSchema } from '../fieldSchemas';
 import type { ItemDraft } from './edits';
 import { setItemPaid } from './payments';
@@ -85,7 +86,7 @@ export function toItemDraft(
   return {
     ...values,
     categoryId: category?.id ?? null,
-    name: values.name.trim(),
+    name: toSingleLine(values.name),
     planned: readAmount(plannedText),
     actual: readAmount(actualText),
     note: values.note.trim(),

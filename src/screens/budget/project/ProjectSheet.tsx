@@ -17,6 +17,7 @@ import { useAppStore } from '../../../context/StoreContext';
 import type { ProjectOverview } from '../../../domain/budget/overview';
 import { PROJECT_TYPE_LABELS } from '../../../domain/budget/projects';
 import { PROJECT_TYPES, projectSchema } from '../../../domain/budget/schemas';
+import { toSingleLine } from '../../../domain/budget/singleLine';
 import { getFieldError } from '../../../domain/fieldSchemas';
 import { formatAmountInput, parseAmount } from '../../../utils/amountInput';
 import { getCurrentTimestamp } from '../../../utils/dates';

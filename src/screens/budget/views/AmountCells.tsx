@@ -32,13 +32,26 @@ export default function AmountCells({
       color: getExcess(actual, planned) > 0 ? 'error' : 'onSurface',
     },
   ] as const;
+  if (!isStacked) {
+    return cells.map(({ label, amount, font, color }) => (
+      <AppText
+        key={label}
+        variant="control"
+        font={font}
+        color={color}
+        align="right"
+        isTabular
+        style={{ width: amountWidth }}
+      >
+        {formatAmount(amount)}
+      </AppText>
+    ));
+  }
   return cells.map(({ label, amount, font, color }) => (
-    <Cell key={label} style={{ width: amountWidth }}>
-      {isStacked && (
-        <Label variant="caption" color="onSurfaceVariant">
-          {label}
-        </Label>
-      )}
+    <Cell key={label}>
+      <Label variant="caption" color="onSurfaceVariant">
+        {label}
+      </Label>
       <FittedText
         variant="control"
         font={font}

@@ -22,6 +22,8 @@ import { useTableLayout } from './useTableLayout';
 
 // Sorting must not make the list follow a row to its new index.
 const FIXED_SCROLL_OFFSET = { disabled: true };
+/** Rows this far outside the viewport are rendered too, again on each change of sort order. */
+const DRAW_DISTANCE = 160;
 
 interface BudgetListProps {
   projectId: string;
@@ -79,6 +81,7 @@ export default function BudgetList({
       renderItem={({ item }) => <Gutter>{renderRow(item)}</Gutter>}
       ListHeaderComponent={<>{children}</>}
       contentContainerStyle={{ paddingBottom: bottomPadding }}
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
     />
   );

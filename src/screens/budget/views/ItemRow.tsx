@@ -23,48 +23,46 @@ function ItemRow({ item, category, layout, actions }: ItemRowProps) {
   const theme = useTheme();
   const { formatAmount } = layout;
   return (
-    <GroupedRow $isFirst={false} $isLast={false}>
-      <Row>
-        <Cells
-          label={`${item.name}, ${category.name}, planned ${formatAmount(item.planned)}, actual ${formatAmount(item.actual)}`}
-          onPress={() => actions.editItem(item)}
-          $isStacked={layout.isStacked}
-        >
-          <Names>
-            <AppText font="medium" numberOfLines={2}>
-              {item.name}
-            </AppText>
-            <CategoryLine>
-              <ColorDot color={getSeriesColor(theme, category.colorIndex)} />
-              <CategoryName
-                variant="caption"
-                font="regular"
-                color="onSurfaceVariant"
-                numberOfLines={2}
-              >
-                {category.name}
-              </CategoryName>
-            </CategoryLine>
-          </Names>
-          <AmountCells
-            planned={item.planned}
-            actual={item.actual}
-            layout={layout}
-          />
-        </Cells>
-        <PaidMark
-          label={`${item.name} paid`}
-          isPaid={isItemPaid(item)}
-          onPress={() => actions.toggleItemPaid(item)}
+    <Row $isFirst={false} $isLast={false}>
+      <Cells
+        label={`${item.name}, ${category.name}, planned ${formatAmount(item.planned)}, actual ${formatAmount(item.actual)}`}
+        onPress={() => actions.editItem(item)}
+        $isStacked={layout.isStacked}
+      >
+        <Names>
+          <AppText font="medium" numberOfLines={2}>
+            {item.name}
+          </AppText>
+          <CategoryLine>
+            <ColorDot color={getSeriesColor(theme, category.colorIndex)} />
+            <CategoryName
+              variant="caption"
+              font="regular"
+              color="onSurfaceVariant"
+              numberOfLines={2}
+            >
+              {category.name}
+            </CategoryName>
+          </CategoryLine>
+        </Names>
+        <AmountCells
+          planned={item.planned}
+          actual={item.actual}
+          layout={layout}
         />
-      </Row>
-    </GroupedRow>
+      </Cells>
+      <PaidMark
+        label={`${item.name} paid`}
+        isPaid={isItemPaid(item)}
+        onPress={() => actions.toggleItemPaid(item)}
+      />
+    </Row>
   );
 }
 
 export default memo(ItemRow);
 
-const Row = styled.View`
+const Row = styled(GroupedRow)`
   flex-direction: row;
   gap: ${spacing.xs}px;
 `;
