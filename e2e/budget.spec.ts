@@ -4,20 +4,17 @@ import { buildBeachTrip } from '../test/fixtures/beachTrip';
 import { auditPage } from './audit/auditPage';
 import { disableToastTimeouts } from './screenshots/emulation';
 import { openApp, restartApp, type OpenAppOptions } from './support/app';
+import { getButton, getTab } from './support/locators';
 import { expect, test } from './support/test';
-
-function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function openBudget(page: Page, options?: OpenAppOptions) {
   await openApp(page, options);
-  await page.getByRole('tab', { name: 'Budget' }).tap();
+  await getTab(page, 'Budget').tap();
 }
 
 async function restartOnBudget(page: Page) {
   await restartApp(page);
-  await page.getByRole('tab', { name: 'Budget' }).tap();
+  await getTab(page, 'Budget').tap();
 }
 
 async function fillFields(page: Page, texts: Record<string, string>) {
@@ -185,3 +182,31 @@ test('every digit of the largest amount fits in a card and a table cell', async 
   await expect(amounts).toHaveCount(7);
   expect(await auditPage(page, { isLoading: false })).toEqual([]);
 });
+
+for (const width of [360, 390]) {
+  test(`the table keeps its columns for 99.999,99 € at ${width} pt`, async ({
+    page,
+  }) => {
+    await page.setViewportSize({ width, height: 844 });
+    await openBudget(page, {
+      locale: 'de-DE',
+      data: {
+        ...buildBeachTrip([{ planned: 9_999_999, actual: 9_999_999 }], {
+          totalBudget: 10_000_000,
+        }),
+        settings: buildSettings({
+          currencySymbol: '€',
+          budgetViewMode: 'table',
+        }),
+      },
+    });
+
+    await getButton(page, 'Sort by Category').tap();
+
+    // A stacked row would label its amounts.
+    await expect(getButton(page, /^Hotel, Stay/)).toHaveText(
+      'HotelStay99.999,99 €99.999,99 €',
+    );
+    expect(await auditPage(page, { isLoading: false })).toEqual([]);
+  });
+}

@@ -7,6 +7,7 @@ import { buildSettings } from '../test/factories';
 import { buildBeachTrip } from '../test/fixtures/beachTrip';
 import { openApp, type OpenAppOptions } from './support/app';
 import { readDownload } from './support/files';
+import { getButton, getTab } from './support/locators';
 import { expect, test } from './support/test';
 
 /** Runs in the page: resolves with the card's texts, and those that leave their parent, once it is mounted. */
@@ -40,11 +41,9 @@ function observeCard() {
 /** Shares the card and keeps the PNG in the test's output directory. */
 async function shareCard(page: Page, options: OpenAppOptions) {
   await openApp(page, options);
-  await page.getByRole('tab', { name: 'Budget' }).tap();
+  await getTab(page, 'Budget').tap();
   const observation = await page.evaluateHandle(observeCard);
-  const file = await readDownload(
-    page.getByRole('button', { name: 'Share', exact: true }),
-  );
+  const file = await readDownload(getButton(page, 'Share'));
   await writeFile(test.info().outputPath('card.png'), file.content);
   return { ...file, ...(await observation.evaluate(({ result }) => result)) };
 }

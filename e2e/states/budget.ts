@@ -1,16 +1,13 @@
 import type { Locator, Page } from '@playwright/test';
 import { defineStates } from '../screenshots/defineStates';
-
-function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true }).last();
-}
+import { getButton, getTab } from '../support/locators';
 
 function scrollToTop(locator: Locator): Promise<void> {
   return locator.evaluate(element => element.scrollIntoView());
 }
 
 async function openBudget(page: Page, projectName?: string): Promise<void> {
-  await page.getByRole('tab', { name: 'Budget' }).tap();
+  await getTab(page, 'Budget').tap();
   if (projectName !== undefined) {
     await getButton(page, projectName).tap();
   }
@@ -28,7 +25,7 @@ async function openView(page: Page, name: string, projectName?: string) {
 }
 
 async function openSheet(page: Page, buttonName: string | RegExp) {
-  await getButton(page, buttonName).tap();
+  await getButton(page, buttonName).first().tap();
   await page.getByRole('dialog').last().waitFor();
 }
 

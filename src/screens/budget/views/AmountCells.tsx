@@ -16,7 +16,7 @@ interface AmountCellsProps {
 export default function AmountCells({
   planned,
   actual,
-  layout: { isStacked, amountWidth, formatAmount },
+  layout: { isStacked, amountWidth, maxFigureScale, formatAmount },
 }: AmountCellsProps) {
   const cells = [
     {
@@ -41,6 +41,7 @@ export default function AmountCells({
         color={color}
         align="right"
         isTabular
+        maxScale={maxFigureScale}
         style={{ width: amountWidth }}
       >
         {formatAmount(amount)}

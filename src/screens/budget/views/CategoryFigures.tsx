@@ -48,15 +48,16 @@ export default function CategoryFigures({
         {format(spent)}
       </FittedText>
       <AppText variant="secondary" color="onSurfaceVariant">
-        {planned > 0 ? 'of ' : 'Nothing'}
-        {planned > 0 && (
+        {planned > 0 ? (
           <FittedText
             variant="secondary"
             color="onSurfaceVariant"
             width={width}
           >
-            {format(planned)}
+            {`of ${format(planned)}`}
           </FittedText>
+        ) : (
+          'Nothing'
         )}
         {' planned'}
       </AppText>

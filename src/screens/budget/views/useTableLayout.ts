@@ -11,6 +11,8 @@ import { MINOR_UNITS_PER_UNIT, type MinorUnits } from '../../../utils/money';
 // Widths at a font scale of 1, which fit the column headings with their sort arrow.
 const MIN_NAME_WIDTH = 104;
 const MIN_AMOUNT_WIDTH = 62;
+/** Amounts shrink this far before the columns give way to stacked rows. */
+const MIN_FIGURE_SCALE = 0.8;
 
 export const PAID_COLUMN_WIDTH = sizes.touchTarget + spacing.xs;
 
@@ -19,6 +21,8 @@ export interface TableLayout {
   isStacked: boolean;
   /** The width of one amount column, or of the whole row when stacked. */
   amountWidth: number;
+  /** The font scale at which the widest amount fills its column. */
+  maxFigureScale: number;
   /** Shows the fraction digits on every row if any row has them, so that the digits line up. */
   formatAmount: (amount: MinorUnits) => string;
 }
@@ -40,12 +44,17 @@ export function useTableLayout(
   const widestText = formatAmount(Math.max(totals.planned, totals.spent));
   const textWidth =
     estimateFigureWidth(widestText) * typography.control.fontSize;
-  const columnWidth =
-    Math.max(textWidth, MIN_AMOUNT_WIDTH) * fontScale + spacing.sm;
-  const isStacked = rowWidth - 2 * columnWidth < MIN_NAME_WIDTH * fontScale;
-  const amountWidth = isStacked ? rowWidth : columnWidth;
+  const getColumnWidth = (figureScale: number) =>
+    Math.max(textWidth * figureScale, MIN_AMOUNT_WIDTH) * fontScale +
+    spacing.sm;
+  const maxColumnWidth = (rowWidth - MIN_NAME_WIDTH * fontScale) / 2;
+  const isStacked = getColumnWidth(MIN_FIGURE_SCALE) > maxColumnWidth;
+  const amountWidth = isStacked
+    ? rowWidth
+    : Math.min(getColumnWidth(1), maxColumnWidth);
+  const maxFigureScale = (amountWidth - spacing.sm) / textWidth;
   return useMemo(
-    () => ({ isStacked, amountWidth, formatAmount }),
-    [isStacked, amountWidth, formatAmount],
+    () => ({ isStacked, amountWidth, maxFigureScale, formatAmount }),
+    [isStacked, amountWidth, maxFigureScale, formatAmount],
   );
 }
