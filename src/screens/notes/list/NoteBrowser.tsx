@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import styled from 'styled-components/native';
 import SearchField from '../../../components/fields/SearchField';
 import type { Note } from '../../../domain/notes/schemas';
@@ -11,10 +11,7 @@ import { useNoteResults } from './useNoteResults';
 /** The search field, the filter chips and the notes that they select. */
 export default function NoteBrowser({ notes }: { notes: readonly Note[] }) {
   const [query, setQuery] = useState('');
-  const { filter, terms, results } = useNoteResults(
-    notes,
-    useDeferredValue(query),
-  );
+  const { filter, terms, results } = useNoteResults(notes, query);
   return (
     <>
       <SearchArea>
