@@ -74,6 +74,14 @@ describe('date cells', () => {
     '31 de enero de 2027',
     'January 31st, 2027',
     'Sun, Jan 31, 2027',
+    'Sonntag, 31. Januar 2027',
+    'So., 31.01.2027',
+    '31.01.2027 um 14:30 Uhr',
+    'dimanche 31 janvier 2027',
+    '31/01/2027 à 14h30',
+    'domingo, 31 de jan. de 2027',
+    '31/01/2027 às 14:30',
+    '2027-01-31 14:30:00 (IST)',
     '46418',
   ])('reads %s', async text => {
     const { rows } = await previewCsv(`Date;Amount\n${text};5`);
@@ -81,16 +89,20 @@ describe('date cells', () => {
     expect(rows).toEqual([['2027-01-31', 500, 'Other', '']]);
   });
 
-  it.each(['2027-02-31', '13/13/2027', '0027-01-31', 'Jan 31', 'soon'])(
-    'skips %s',
-    async text => {
-      const { skipped } = await previewCsv(`Date;Amount\n${text};5`);
+  it.each([
+    '2027-02-31',
+    '13/13/2027',
+    '0027-01-31',
+    'Jan 31',
+    'soon',
+    'Saldo 31.01.2027',
+  ])('skips %s', async text => {
+    const { skipped } = await previewCsv(`Date;Amount\n${text};5`);
 
-      expect(skipped).toEqual([
-        { source: `Row 2: ${text}`, reason: "The date can't be read" },
-      ]);
-    },
-  );
+    expect(skipped).toEqual([
+      { source: `Row 2: ${text}`, reason: "The date can't be read" },
+    ]);
+  });
 });
 
 describe('amount cells', () => {
@@ -100,6 +112,8 @@ describe('amount cells', () => {
     ['1\u00a0234,5 €', 123450],
     ['1,234,567', 123456700],
     ['12,-', 1200],
+    ['Rs. 1,23,456/-', 12345600],
+    ['C$4.20', 420],
     ['+4.20', 420],
     ['-$4.20', 420],
     ['$-4.20', 420],

@@ -126,6 +126,11 @@ describe('importing an archive', () => {
       ['Vault/Work/a.md', 'Vault/b.md'],
       ['Work', undefined],
     ],
+    [
+      "Notion's page ids",
+      ['Work 0123456789abcdef0123456789abcdef/a.md', 'b.md'],
+      ['Work', undefined],
+    ],
     ['backslashes', ['Work\\a.md', '.\\b.md'], ['Work', undefined]],
     ['parent references', ['../a.md', 'b.md'], [undefined, undefined]],
   ])('finds the categories with %s', async (_layout, paths, expected) => {
@@ -134,6 +139,39 @@ describe('importing an archive', () => {
     );
 
     expect(rows.map(({ category }) => category)).toEqual(expected);
+  });
+
+  it('reads a TextBundle directory as one note', async () => {
+    const { rows } = await previewArchive({
+      'Backup/Soup.textbundle/text.md': 'Stir',
+      'Backup/Home/Rent.textbundle/text.markdown': 'Pay',
+    });
+
+    expect(rows).toMatchObject([
+      { title: 'Soup', body: 'Stir', category: undefined },
+      { title: 'Rent', body: 'Pay', category: 'Home' },
+    ]);
+  });
+
+  it('says how to import an archive inside the archive', async () => {
+    const { skipped } = await previewArchive({ 'Part-1.zip': 'x' });
+
+    expect(skipped[0]?.reason).toMatch(/^A ZIP file inside.*Unzip/);
+  });
+
+  it('skips an entry whose checksum does not match', async () => {
+    const notes = [
+      buildNote({ title: 'Rent', body: 'Pay 900' }),
+      buildNote({ title: 'Soup', body: 'Stir' }),
+    ];
+    const bytes = patchArchive(await exportData({ notes }), /Pay 9/, 'Pay 1');
+
+    const { rows, skipped } = await previewNotes({ 'Notes.zip': bytes });
+
+    expect(rows).toMatchObject([{ title: 'Soup' }]);
+    expect(skipped).toEqual([
+      { source: 'Rent.md', reason: expect.stringMatching(/^Damaged/) },
+    ]);
   });
 
   it("dates a note without front matter by the entry's time", async () => {

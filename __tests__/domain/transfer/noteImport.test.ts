@@ -57,6 +57,7 @@ describe("other apps' front matter", () => {
     ['tags: [work]', { title: 'Plan', category: 'work' }],
     ['notebook: Home\ntags: [work]', { category: 'Home' }],
     ['categories:\n  - Recipes', { category: 'Recipes' }],
+    ['categories:\n  - "[[Recipes]]"', { category: 'Recipes' }],
     ['pinned: false\nfavorited: yes', { starred: true }],
     ['starred: false', { starred: false }],
     [
@@ -71,6 +72,14 @@ describe("other apps' front matter", () => {
     [
       'date created: Wednesday, March 4th 2026, 9:30:00 pm',
       { createdAt: '2026-03-05T00:30:00.000Z' },
+    ],
+    [
+      'created: Mar 4, 2026 at 9:30\u202fPM',
+      { createdAt: '2026-03-05T00:30:00.000Z' },
+    ],
+    [
+      'created: 2026-03-04 09:30 GMT+0100 (CET)',
+      { createdAt: '2026-03-04T08:30:00.000Z' },
     ],
     ['created_at: 1772616600', { createdAt: '2026-03-04T09:30:00.000Z' }],
     ['lastmod: 1772616600123', { updatedAt: '2026-03-04T09:30:00.123Z' }],

@@ -27,10 +27,17 @@ const MONTH_NAMES = [
   /^(dec|dez|dic)/,
 ];
 
-const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,\s]+/;
-const TIME_OF_DAY = /(t|,? +(at )?)\d{1,2}:\d\d[\d:.+\-a-z ]*$/;
+/** Folded weekday names in English, German, French, Spanish and Portuguese. */
+const WEEKDAY_NAMES = `
+  monday tuesday wednesday thursday friday saturday sunday
+  montag dienstag mittwoch donnerstag freitag samstag sonntag
+  lundi mardi mercredi jeudi vendredi samedi dimanche
+  lunes martes miercoles jueves viernes sabado domingo
+  segunda terca quarta quinta sexta`.split(/\s+/);
+
+const TIME_OF_DAY = /(t|,? +((at|um|a|as) )?)\d{1,2}[:h]\d\d.*$/;
 const ORDINAL_SUFFIX = /(\d)(st|nd|rd|th|er)\b/;
-const PART_SEPARATOR = / de |[-/.,'\s年月日년월일]/;
+const PART_SEPARATOR = / de |-feira|[-/.,'\s年月日년월일]/;
 const DAY_OR_MONTH = /^\d\d?$/;
 const YEAR = /^(19|20)?\d\d$/;
 
@@ -74,6 +81,14 @@ function readParts([
   };
 }
 
+/** Counts the parts, because `mar` abbreviates both a month and a weekday. */
+function startsWithWeekday([first = '', ...otherParts]: string[]): boolean {
+  return (
+    otherParts.length === 3 &&
+    WEEKDAY_NAMES.some(name => name.startsWith(first))
+  );
+}
+
 /** Reads a spelled date. A time of day and its zone are ignored: the day is the one written. */
 export function readDateSpelling(text: string): DateReadings {
   if (isIsoDate(text)) {
@@ -83,14 +98,14 @@ export function readDateSpelling(text: string): DateReadings {
     return {};
   }
   const parts = foldText(text)
-    .replace(WEEKDAY, '')
     .replace(TIME_OF_DAY, '')
     .replace(ORDINAL_SUFFIX, '$1')
     .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3')
     .replace(/^(\d\d?)([a-z]+)(\d+)$/, '$1-$2-$3')
     .split(PART_SEPARATOR)
     .filter(Boolean);
-  return parts.length === 3 ? readParts(parts) : {};
+  const dateParts = startsWithWeekday(parts) ? parts.slice(1) : parts;
+  return dateParts.length === 3 ? readParts(dateParts) : {};
 }
 
 /** Reads a cell of a date column, where a spreadsheet may have left a serial day number. */

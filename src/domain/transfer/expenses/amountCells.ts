@@ -10,7 +10,7 @@ export interface AmountCell {
   sign: AmountSign;
   /** The symbol or code beside the number, or an empty string. */
   currency: string;
-  /** Whether the cell ends in `CR`, with which statements mark money coming in. */
+  /** Whether a marker such as `CR` says that the amount is income. */
   isCredit: boolean;
 }
 
@@ -21,7 +21,11 @@ const PLAIN_NUMBER = /^-?\d+([.,]\d\d?)?$/;
 /** A sign before the first digit or after the last one, or accounting parentheses. */
 const NEGATIVE = /^\D*[-−–]|\d[^\d.,]*[-−–]\D*$|\(.*\d.*\)/;
 const SIGN_CHARACTERS = /^(\D*?)'?[-−–+]|[-−–+](?=\D*$)|[()]/g;
-const NOT_CURRENCY = /[\d\s.,'’]+|dr\.?$/gi;
+const NOT_CURRENCY = /[\d\s.,'’]+/g;
+/** Credit or debit: `Cr. 5`, `5 (Dr)`, `5 C`, the German `5 H` and `5 S`. The Indian `5/-` is not a sign. */
+const MARKER =
+  /^[CcDd][Rr](?![A-Za-z$])\.?|(?<=[\d ])(\(?([CcDd][Rr]|[CDHS])\.?\)?|\/-)$/;
+const CREDIT_MARKER = /[ch]/i;
 /** How a spreadsheet writes a float: `4.2E+01`, `19.990000000000002`. */
 const FLOAT_NOTATION = /^\d+([.,]\d+)?e[+-]?\d+$|^\d+[.,]\d{10,}$/i;
 /** One separator before exactly three digits: `1.234` is either grouped or fractional. */
@@ -48,7 +52,10 @@ export function readAmountCell(text: string): AmountCell {
       isCredit: false,
     };
   }
-  const cell = text.length > MAX_AMOUNT_LENGTH ? '' : text.normalize('NFKC');
+  const markedCell =
+    text.length > MAX_AMOUNT_LENGTH ? '' : text.normalize('NFKC');
+  const marker = MARKER.exec(markedCell)?.[0];
+  const cell = marker ? markedCell.replace(MARKER, '') : markedCell;
   const magnitude = roundFloatNotation(
     cell.replace(SIGN_CHARACTERS, '$1').trim(),
   );
@@ -56,7 +63,7 @@ export function readAmountCell(text: string): AmountCell {
     magnitude,
     sign: NEGATIVE.test(cell) ? 'negative' : 'positive',
     currency: magnitude.replace(NOT_CURRENCY, ''),
-    isCredit: /[\d\s]cr\.?$/i.test(cell),
+    isCredit: marker !== undefined && CREDIT_MARKER.test(marker),
   };
 }
 

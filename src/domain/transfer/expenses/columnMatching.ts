@@ -2,11 +2,10 @@ import type { CsvRow } from '../csv/readCsv';
 import { hasDate, readDateCell, readDateSpelling } from '../dateSpellings';
 import { isAmountText } from './amountCells';
 import {
-  CURRENCY_HEADER_NAMES,
-  foldHeader,
+  foldWords,
+  getRowKind,
   HEADER_NAMES,
-  isIncomeWord,
-  isSpendingWord,
+  isIncomeHeader,
 } from './columnVocabulary';
 
 /** `direction` is a column that says whether a row is income or spending. */
@@ -24,7 +23,7 @@ export function isDateText(text: string): boolean {
 
 function foldHeaders(headers: readonly string[]): string[] {
   return headers.map(header =>
-    header.length > MAX_HEADER_LENGTH ? '' : foldHeader(header),
+    header.length > MAX_HEADER_LENGTH ? '' : foldWords(header),
   );
 }
 
@@ -50,15 +49,23 @@ export function countNamedFields(cells: readonly string[]): number {
   return new Set(indexes).size;
 }
 
-/** Returns the index of the column that names each row's currency, or null. */
-export function findCurrencyColumn(headers: readonly string[]): number | null {
-  return (
-    findNamedColumns(foldHeaders(headers), CURRENCY_HEADER_NAMES)[0] ?? null
-  );
+/** Returns the index of the header that matches `names` best, or null. */
+export function findNamedColumn(
+  headers: readonly string[],
+  names: string[],
+): number | null {
+  return findNamedColumns(foldHeaders(headers), names)[0] ?? null;
 }
 
 function isMostly(cells: string[], isMatch: (cell: string) => boolean) {
   return cells.filter(isMatch).length * 2 > cells.length;
+}
+
+function isDirectionSample(cells: string[]): boolean {
+  return (
+    cells.some(cell => getRowKind(cell) === 'spending') &&
+    isMostly(cells, cell => ['spending', 'income'].includes(getRowKind(cell)))
+  );
 }
 
 /** Matches fields to columns by header, and a date or amount by content if only one column fits. */
@@ -74,8 +81,12 @@ export function matchColumns(
     return sampleRows.map(({ cells }) => cells[index] ?? '').filter(Boolean);
   }
 
-  function findByHeader(names: string[], isMatch: (cell: string) => boolean) {
-    const indexes = findNamedColumns(foldedHeaders, names).filter(index =>
+  function findByHeader(
+    names: string[],
+    isMatch: (cell: string) => boolean,
+    candidateHeaders = foldedHeaders,
+  ) {
+    const indexes = findNamedColumns(candidateHeaders, names).filter(index =>
       freeIndexes.has(index),
     );
     return indexes.find(index => getSample(index).some(isMatch)) ?? indexes[0];
@@ -94,18 +105,18 @@ export function matchColumns(
     findByHeader(HEADER_NAMES.date, cell => hasDate(readDateCell(cell))) ??
       findByContent(sample => isMostly(sample, isDateText)),
   );
+  const spendingHeaders = foldedHeaders.map(header =>
+    isIncomeHeader(header) ? '' : header,
+  );
   const amount = claimColumn(
-    findByHeader(HEADER_NAMES.amount, isAmountText) ??
+    findByHeader(HEADER_NAMES.amount, isAmountText, spendingHeaders) ??
       findByContent(sample => isMostly(sample, isAmountText)),
   );
   const category = claimColumn(findByHeader(HEADER_NAMES.category, Boolean));
   const note = claimColumn(findByHeader(HEADER_NAMES.note, Boolean));
+  // A second such column belongs to the balance, which follows the amount.
   const direction = claimColumn(
-    findByContent(
-      sample =>
-        sample.some(isSpendingWord) &&
-        isMostly(sample, cell => isSpendingWord(cell) || isIncomeWord(cell)),
-    ),
+    [...freeIndexes].find(index => isDirectionSample(getSample(index))),
   );
   return { date, amount, category, note, direction };
 }

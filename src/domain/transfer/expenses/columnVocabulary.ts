@@ -8,49 +8,74 @@ function splitList(list: string): string[] {
 export const HEADER_NAMES = {
   date: splitList(`
     date, transaction date, trans date, booking date, datum, buchungstag,
-    buchungsdatum, fecha, data, day, when, posted, timestamp, time, дата, 日期,
-    日付, 날짜`),
+    buchungsdatum, buchung, fecha, data, day, when, posted, timestamp, time,
+    дата, 日期, 日付, 날짜`),
   amount: splitList(`
     debit amount, amount debited, withdrawal amount, amount, debit, debits,
-    withdrawal, withdrawals, paid out, money out, outflow, cost, spent, expense,
-    price, value, sum, total, betrag, umsatz, montant, importe, monto, valor,
-    importo, bedrag, kwota, belopp, сумма, 金额, 金額, 금액`),
+    debito, dr, soll, withdrawal, withdrawals, paid out, money out, outflow,
+    cost, spent, expense, gross, value, sum, total, price, betrag, umsatz,
+    montant, importe, monto, valor, importo, bedrag, kwota, belopp, сумма, 金额,
+    金額, 금액`),
   category: splitList(`
     category, kategorie, categorie, categoria, kategoria, kategori, group, tag,
     tags, категория, 分类, 类别, カテゴリ, 카테고리`),
   note: splitList(`
-    description, payee, merchant, note, notes, memo, details, narrative, name,
-    title, item, comment, remarks, reference, beschreibung, verwendungszweck,
-    notiz, libelle, descripcion, concepto, descricao, descrizione,
-    omschrijving, nota, opis, описание, 备注, メモ, 메모`),
+    description, payee, merchant, note, notes, memo, details, narrative,
+    narration, particulars, name, title, item, comment, remarks, reference,
+    beschreibung, verwendungszweck, buchungstext, notiz, libelle, descripcion,
+    concepto, descricao, historico, lancamento, descrizione, omschrijving, nota,
+    opis, описание, 备注, メモ, 메모`),
 };
 
 export const CURRENCY_HEADER_NAMES = splitList(
   'currency, wahrung, devise, moneda, moeda, valuta',
 );
+export const STATUS_HEADER_NAMES = splitList('status, state, statut, estado');
 
-const INCOME_WORDS = new Set(
-  splitList(`
-    income, credit, cr, c, deposit, refund, in, inflow, haben, einnahme, bij,
-    ingreso, receita`),
-);
-const SPENDING_WORDS = new Set(
-  splitList(`
-    expense, expenses, debit, dr, d, withdrawal, purchase, out, outflow, soll,
-    ausgabe, af, gasto, despesa`),
+const INCOME_HEADER = /\b(credito?|deposits?|income|received|haben)\b| in$/;
+const SPENDING_HEADER = /\b(debito?|withdrawals?|expenses?|soll|out)\b/;
+
+/** What the value of a direction or status column says about its row. */
+type RowKind = 'income' | 'spending' | 'failed';
+
+const ROW_KIND_WORDS: [RowKind, string][] = [
+  [
+    'income',
+    `income, credit, credito, crdt, cr, c, deposit, refund, in, inflow, haben,
+    h, einnahme, einnahmen, eingang, bij, ingreso, receita, entrada, recette`,
+  ],
+  [
+    'spending',
+    `expense, expenses, exp, debit, debito, dbit, dr, d, withdrawal, purchase,
+    out, outflow, soll, s, ausgabe, ausgaben, ausgang, af, gasto, despesa,
+    saida, depense`,
+  ],
+  [
+    'failed',
+    `failed, failure, declined, denied, rejected, reverted, cancelled, canceled,
+    abgelehnt, storniert, refuse, annule, recusado, cancelado`,
+  ],
+];
+const ROW_KINDS = new Map(
+  ROW_KIND_WORDS.flatMap(([kind, words]) =>
+    splitList(words).map(word => [word, kind] as const),
+  ),
 );
 
-/** Folds `header` into words: `Amount (EUR)` and `amountEur` become `amount eur`. */
-export function foldHeader(header: string): string {
-  return foldText(header.replace(/([a-z])([A-Z])/g, '$1 $2'))
+/** Folds `text` into words: `Amount (EUR)` and `amountEur` become `amount eur`. */
+export function foldWords(text: string): string {
+  return foldText(text.replace(/([a-z])([A-Z])/g, '$1 $2'))
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .trim();
 }
 
-export function isIncomeWord(text: string): boolean {
-  return INCOME_WORDS.has(text.toLowerCase());
+/** Returns whether `foldedHeader` names a column of incoming amounts only, such as `amount in`. */
+export function isIncomeHeader(foldedHeader: string): boolean {
+  return (
+    INCOME_HEADER.test(foldedHeader) && !SPENDING_HEADER.test(foldedHeader)
+  );
 }
 
-export function isSpendingWord(text: string): boolean {
-  return SPENDING_WORDS.has(text.toLowerCase());
+export function getRowKind(cell: string): RowKind | 'unknown' {
+  return ROW_KINDS.get(foldWords(cell)) ?? 'unknown';
 }

@@ -6,8 +6,12 @@ import type { ImportRemark } from '../importReport';
 import { toQuote } from '../importText';
 import { memoize } from '../memoize';
 import { readAmountCell, type AmountCell } from './amountCells';
-import { findCurrencyColumn, type ColumnMapping } from './columnMatching';
-import { isIncomeWord } from './columnVocabulary';
+import { findNamedColumn, type ColumnMapping } from './columnMatching';
+import {
+  CURRENCY_HEADER_NAMES,
+  getRowKind,
+  STATUS_HEADER_NAMES,
+} from './columnVocabulary';
 import type { ExpenseTable } from './expenseTable';
 
 /** A row with a date and an amount, before the file's date order and number style are applied. */
@@ -26,6 +30,7 @@ export interface ExpenseRow {
 
 export const INCOME_REASON = 'Income, not spending';
 export const DATE_REASON = "The date can't be read";
+const FAILED_REASON = 'The payment was declined or cancelled';
 
 /** Control characters other than tab and line feed, such as the NULs that pad fixed-width exports. */
 const CONTROL_CHARACTERS = /[^\t\n -~\u00a0-\uffff]/g;
@@ -60,7 +65,11 @@ export function createRowReader(
   const deriveId = createIdDeriver();
   const readDate = memoize(readDateCell);
   const readText = memoize(text => cleanCellText(unescapeFormula(text)));
-  const currencyColumn = findCurrencyColumn(table.headers);
+  const readKind = memoize(getRowKind);
+  // "Valuta" heads a currency in Dutch, but a date in German and Italian.
+  const readCurrency = memoize(text => (/\d/.test(text) ? '' : text));
+  const currencyColumn = findNamedColumn(table.headers, CURRENCY_HEADER_NAMES);
+  const statusColumn = findNamedColumn(table.headers, STATUS_HEADER_NAMES);
   const columnCount = table.headers.length;
 
   function hasExtraCells(cells: string[]): boolean {
@@ -90,9 +99,12 @@ export function createRowReader(
     if (amountText === '') {
       return createRowRemark(rowNumber, note, 'No amount');
     }
+    if (readKind(getCell(cells, statusColumn)) === 'failed') {
+      return createRowRemark(rowNumber, note || amountText, FAILED_REASON);
+    }
     if (
       amountCell.isCredit ||
-      isIncomeWord(getCell(cells, columns.direction))
+      readKind(getCell(cells, columns.direction)) === 'income'
     ) {
       return createRowRemark(rowNumber, note || amountText, INCOME_REASON);
     }
@@ -104,7 +116,8 @@ export function createRowReader(
       dateReadings,
       amountText,
       amountCell,
-      currency: amountCell.currency || getCell(cells, currencyColumn),
+      currency:
+        amountCell.currency || readCurrency(getCell(cells, currencyColumn)),
       categoryName: readText(getCell(cells, columns.category)),
       note,
     };

@@ -30,10 +30,14 @@ function isDataRow({ cells }: CsvRow): boolean {
   return cells.some(isDateText) && cells.some(isAmountText);
 }
 
+/** A header such as `Q1` or `Ref 2` also reads as an amount with a currency code. */
+function isValueText(cell: string): boolean {
+  return isDateText(cell) || (!/^\p{L}/u.test(cell) && isAmountText(cell));
+}
+
 function isTextRow({ cells }: CsvRow): boolean {
   return (
-    cells.filter(Boolean).length >= MIN_COLUMN_COUNT &&
-    !cells.some(cell => isDateText(cell) || isAmountText(cell))
+    cells.filter(Boolean).length >= MIN_COLUMN_COUNT && !cells.some(isValueText)
   );
 }
 

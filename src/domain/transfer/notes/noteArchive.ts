@@ -1,19 +1,32 @@
-import { strFromU8, unzipSync, type UnzipFileInfo } from 'fflate';
+import {
+  strFromU8,
+  unzipSync,
+  ZipPassThrough,
+  type UnzipFileInfo,
+} from 'fflate';
 import { ImportRejection } from '../importRejection';
 
 export interface ArchiveEntry {
-  /** The position in the archive's directory, and the name as stored there. */
+  /** The index in the archive's directory, and the name as stored there. */
   index: number;
   name: string;
   /** `name` with forward slashes. */
   path: string;
   byteCount: number;
   modifiedAt: string;
+  /** The CRC-32 that the archive's directory gives. */
+  checksum: number | undefined;
 }
 
 /** Directory entries, and the metadata files that macOS and Windows add. */
 const IGNORED_PATH =
   /\/$|(^|\/)(__MACOSX\/|\._|\.DS_Store$|Thumbs\.db$|desktop\.ini$)/;
+
+const DIRECTORY_HEADER = {
+  signature: 0x02014b50,
+  checksumOffset: 16,
+  minByteCount: 46,
+};
 
 export function isArchive(bytes: Uint8Array): boolean {
   const [first, second, third] = bytes;
@@ -41,33 +54,61 @@ function unzipEntries(
   }
 }
 
-/** Lists the files of an archive from its directory, without unpacking any. */
-export function listArchive(bytes: Uint8Array): ArchiveEntry[] {
-  const entries: ArchiveEntry[] = [];
-  unzipEntries(bytes, ({ name, originalSize, size, mtime }, index) => {
-    const path = name
-      .replace(/\\/g, '/')
-      .replace(/^(\.{0,2}\/)+/, '')
-      .normalize();
-    if (path !== '' && !IGNORED_PATH.test(path)) {
-      entries.push({
-        index,
-        name,
-        path,
-        byteCount: Math.max(originalSize, size),
-        modifiedAt: mtime.toISOString(),
-      });
+/** Returns the stored checksums by entry index, which fflate neither verifies nor exposes. The directory ends the archive. */
+function readChecksums(bytes: Uint8Array, entryCount: number): number[] {
+  const { signature, checksumOffset, minByteCount } = DIRECTORY_HEADER;
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const checksums: number[] = [];
+  let offset = bytes.length - minByteCount;
+  for (; offset >= 0 && checksums.length < entryCount; offset--) {
+    if (view.getInt32(offset, true) === signature) {
+      checksums.push(view.getInt32(offset + checksumOffset, true));
     }
-    return false;
-  });
-  return entries;
+  }
+  return checksums.reverse();
 }
 
-/** Unpacks `entries`, whose names must be distinct, and maps each name to its bytes. */
+function computeChecksum(content: Uint8Array): number {
+  const stream = new ZipPassThrough('');
+  stream.ondata = () => undefined;
+  stream.push(content, true);
+  return stream.crc;
+}
+
+/** Lists the files of an archive from its directory, without unpacking any. */
+export function listArchive(bytes: Uint8Array): ArchiveEntry[] {
+  const files: UnzipFileInfo[] = [];
+  unzipEntries(bytes, file => {
+    files.push(file);
+    return false;
+  });
+  const checksums = readChecksums(bytes, files.length);
+  return files
+    .map(({ name, originalSize, size, mtime }, index) => ({
+      index,
+      name,
+      path: name
+        .replace(/\\/g, '/')
+        .replace(/^(\.{0,2}\/)+/, '')
+        .normalize(),
+      byteCount: Math.max(originalSize, size),
+      modifiedAt: mtime.toISOString(),
+      checksum: checksums[index],
+    }))
+    .filter(({ path }) => path !== '' && !IGNORED_PATH.test(path));
+}
+
+/** Unpacks `entries`, whose names must be distinct. `content` is undefined if its checksum does not match. */
 export function unpackEntries(
   bytes: Uint8Array,
   entries: readonly ArchiveEntry[],
-): Record<string, Uint8Array> {
+): (ArchiveEntry & { content?: Uint8Array })[] {
   const indexes = new Set(entries.map(({ index }) => index));
-  return unzipEntries(bytes, (_entry, index) => indexes.has(index));
+  const contents = unzipEntries(bytes, (_entry, index) => indexes.has(index));
+  return entries.map(entry => {
+    const content = contents[entry.name];
+    return content && computeChecksum(content) === entry.checksum
+      ? { ...entry, content }
+      : entry;
+  });
 }

@@ -43,6 +43,20 @@ function toList(value: unknown): unknown[] {
   return [value].flat().filter(item => item !== '' && item !== null);
 }
 
+function readFlag(text: string): boolean {
+  return TRUE_TEXT.test(text);
+}
+
+/** Obsidian writes a category as the link `[[Name]]`. */
+function readName(text: string): string | undefined {
+  const name = text.replace(/^\[\[(.+)\]\]$/, '$1');
+  return name.trim() === '' ? undefined : name;
+}
+
+function readTag(text: string): string | undefined {
+  return readName(text.replace(/^#/, ''));
+}
+
 /**
  * Reads the front matter `fields`. The first tag is the category only if `useTagAsCategory`.
  * Returns undefined if no key is known, because such a block may be part of the text.
@@ -74,9 +88,6 @@ export function readNoteFields(
     return undefined;
   }
 
-  const readFlag = (text: string) => TRUE_TEXT.test(text);
-  const readName = (text: string) => (text.trim() === '' ? undefined : text);
-  const readTag = (text: string) => readName(text.replace(/^#/, ''));
   const starFlags = FIELD_KEYS.starred.map(key => takeValue([key], readFlag));
   return {
     title: takeValue(FIELD_KEYS.title, text => text),

@@ -9,6 +9,7 @@ import type { ImportRemark } from '../importReport';
 import { decodeUtf8, normalizeText, shortenText, toQuote } from '../importText';
 import { formatFrontMatter, splitFrontMatter } from './frontMatter';
 import { readNoteFields } from './noteFields';
+import { splitNotePath } from './notePaths';
 
 export interface NoteFile {
   /** The file's name, or its path inside an archive. */
@@ -31,8 +32,6 @@ const UNREAD_BLOCK_REASON =
   "The front matter isn't understood and stays in the text";
 const SHORTENED_REASON = `The title is shortened to ${MAX_NOTE_TITLE_LENGTH} characters`;
 
-/** Notion appends the page id to each file name. */
-const FILE_NAME_SUFFIX = /( [\da-f]{32})?\.\w+$/i;
 const FIRST_HEADING = /^#{1,3} +(.+)/;
 
 /** Removes what editors add or change on saving: line endings and outer blank lines. */
@@ -44,8 +43,7 @@ export function normalizeBody(text: string): string {
 
 /** Returns the file's name, or no title if the heading that opens `body` says the same. */
 function getTitleFromPath(path: string, body: string): string {
-  const fileName = path.slice(path.lastIndexOf('/') + 1);
-  const name = fileName.replace(FILE_NAME_SUFFIX, '').normalize().trim();
+  const name = splitNotePath(path).pop() ?? '';
   const heading = FIRST_HEADING.exec(body)?.[1] ?? '';
   return isSameName(toSafeFileName(heading, ''), toSafeFileName(name, ''))
     ? ''

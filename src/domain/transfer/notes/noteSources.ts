@@ -18,6 +18,7 @@ import {
   type ArchiveEntry,
 } from './noteArchive';
 import { TOO_LONG_REASON, type NoteFile } from './noteFile';
+import { splitNotePath } from './notePaths';
 
 interface Archive {
   bytes: Uint8Array;
@@ -25,6 +26,7 @@ interface Archive {
 }
 
 const NOTE_EXTENSION = /\.(md|markdown|txt)$/i;
+const ZIP_EXTENSION = /\.zip$/i;
 const HIDDEN_PATH = /(^|\/)\./;
 /** Four bytes a character, and as much again for front matter and CRLF. */
 const MAX_NOTE_BYTE_COUNT = MAX_NOTE_BODY_LENGTH * 8;
@@ -32,9 +34,14 @@ const MAX_NOTE_BYTE_COUNT = MAX_NOTE_BODY_LENGTH * 8;
 const MAX_PASS_COUNT = 10;
 const MIN_PASS_ENTRY_COUNT = 250;
 
+const DAMAGED_REASON = 'Damaged, or protected by a password';
+
 function findSkipReason(path: string, byteCount: number): string | undefined {
   if (HIDDEN_PATH.test(path)) {
     return 'A hidden file, such as settings or the trash';
+  }
+  if (ZIP_EXTENSION.test(path)) {
+    return 'A ZIP file inside the ZIP file. Unzip the outer one first, then choose this one';
   }
   if (!NOTE_EXTENSION.test(path)) {
     return 'Not a .md or .txt file';
@@ -66,7 +73,7 @@ function selectNoteEntries(
 
 /** Returns 1 if one directory wraps the category directories, as when a whole directory is zipped. */
 function getRootDepth(entries: ArchiveEntry[]): number {
-  const paths = entries.map(({ path }) => path.split('/'));
+  const paths = entries.map(({ path }) => splitNotePath(path));
   const rootNames = new Set(paths.map(([rootName]) => rootName));
   return rootNames.size === 1 && paths.some(parts => parts.length > 2) ? 1 : 0;
 }
@@ -74,40 +81,38 @@ function getRootDepth(entries: ArchiveEntry[]): number {
 async function unpackNotes(
   { bytes, entries }: Archive,
   onProgress: ProgressListener,
-): Promise<NoteFile[]> {
+): Promise<(NoteFile | ImportRemark)[]> {
   const rootDepth = getRootDepth(entries);
   const passEntryCount = Math.max(
     MIN_PASS_ENTRY_COUNT,
     Math.ceil(entries.length / MAX_PASS_COUNT),
   );
-  const unpackPass = (passEntries: ArchiveEntry[]) => {
-    const files = unpackEntries(bytes, passEntries);
-    return passEntries.map(({ name, path, modifiedAt }) => ({
-      path,
-      bytes: files[name] ?? new Uint8Array(),
-      directoryName:
-        path.split('/').slice(rootDepth, -1).pop()?.trim() || undefined,
-      modifiedAt,
-    }));
-  };
+  const unpackPass = (passEntries: ArchiveEntry[]) =>
+    unpackEntries(bytes, passEntries).map(({ path, modifiedAt, content }) => {
+      const directoryName =
+        splitNotePath(path).slice(rootDepth, -1).pop() || undefined;
+      return content
+        ? { path, bytes: content, directoryName, modifiedAt }
+        : { source: path, reason: DAMAGED_REASON };
+    });
   const passes = splitIntoBatches(entries, passEntryCount);
   return (await mapInBatches(passes, 1, unpackPass, onProgress)).flat();
 }
 
 /**
- * Returns the note files among `files` and inside the archives among them.
+ * Returns the note files among `files` and inside the archives among them, and why the others are skipped.
  * Throws `ImportRejection` before unpacking anything if they exceed a limit.
  */
 export async function collectNoteFiles(
   files: readonly NamedBytes[],
   onProgress: ProgressListener,
-): Promise<{ noteFiles: NoteFile[]; skipped: ImportRemark[] }> {
+): Promise<(NoteFile | ImportRemark)[]> {
   const skipped: ImportRemark[] = [];
   const archives: Archive[] = [];
-  let noteFiles: NoteFile[] = [];
+  let sources: (NoteFile | ImportRemark)[] = [];
   let entryCount = 0;
   for (const { name, bytes } of files) {
-    const isZipFile = /\.zip$/i.test(name) || isArchive(bytes);
+    const isZipFile = ZIP_EXTENSION.test(name) || isArchive(bytes);
     const entries = isZipFile ? listArchive(bytes) : undefined;
     entryCount += entries?.length ?? 1;
     if (entryCount > MAX_NOTES_ENTRY_COUNT) {
@@ -121,7 +126,7 @@ export async function collectNoteFiles(
     } else if (reason) {
       skipped.push({ source: name, reason });
     } else {
-      noteFiles.push({ path: name, bytes });
+      sources.push({ path: name, bytes });
     }
   }
 
@@ -137,7 +142,7 @@ export async function collectNoteFiles(
       index / archives.length,
       (index + 1) / archives.length,
     );
-    noteFiles = noteFiles.concat(await unpackNotes(archive, onArchiveProgress));
+    sources = sources.concat(await unpackNotes(archive, onArchiveProgress));
   }
-  return { noteFiles, skipped };
+  return sources.concat(skipped);
 }

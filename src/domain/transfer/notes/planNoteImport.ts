@@ -34,11 +34,11 @@ export async function planNoteImport(
   data: NoteRecords,
   onProgress: ProgressListener,
 ): Promise<NoteImportPlan> {
-  const { noteFiles, skipped } = await collectNoteFiles(
+  const sources = await collectNoteFiles(
     files,
     scaleProgress(onProgress, 0, UNPACKING_SHARE),
   );
-  if (noteFiles.length + skipped.length === 0) {
+  if (sources.length === 0) {
     throw new ImportRejection('This ZIP file is empty.');
   }
 
@@ -68,13 +68,13 @@ export async function planNoteImport(
   }
 
   const results = await mapInBatches(
-    noteFiles,
+    sources,
     BATCH_SIZE,
-    createCandidate,
+    source => (isRemark(source) ? source : createCandidate(source)),
     scaleProgress(onProgress, UNPACKING_SHARE, 1),
   );
   const { records: notes, report } = selectNewRecords(
-    [...results, ...skipped],
+    results,
     data.notes,
     getContentKey,
   );

@@ -1,7 +1,7 @@
 import { getPossibleDates, readDateSpelling } from '../dateSpellings';
 
 const TIME_OF_DAY =
-  /(?:T|\s)(\d\d?):(\d\d)(?::(\d\d)(?:\.(\d{1,3})\d*)?)? ?(am|pm)? ?(z|utc|gmt)?(?:([+-]\d\d):?(\d\d)?)?$/i;
+  /(?:T|\s)(\d\d?)[:h](\d\d)(?::(\d\d)(?:\.(\d{1,3})\d*)?)?\s?(am|pm)?\s?(z|utc|gmt)?(?:([+-]\d\d):?(\d\d)?)?/i;
 const EPOCH_SECONDS = /^\d{10}$/;
 const EPOCH_MILLISECONDS = /^\d{13}$/;
 
