@@ -1,23 +1,20 @@
 import type { Page } from '@playwright/test';
 import { openApp, restartApp } from './support/app';
+import { getButton } from './support/locators';
 import { expect, test } from './support/test';
 
 const getBody = (page: Page) => page.getByLabel('Note body');
 
-async function tapButton(page: Page, name: string) {
-  await page.getByRole('button', { name, exact: true }).tap();
-}
-
 test.beforeEach(async ({ page }) => {
   await openApp(page);
-  await tapButton(page, 'Add note');
+  await getButton(page, 'Add note').tap();
   await expect(getBody(page)).toBeFocused();
 });
 
 test('Enter continues a checklist and ends it on an empty item', async ({
   page,
 }) => {
-  await tapButton(page, 'Checklist');
+  await getButton(page, 'Checklist').tap();
 
   await page.keyboard.type('Milk\nEggs\n\nDone');
 
@@ -39,11 +36,11 @@ test('typing goes on inside the markers of a format and then after them', async 
   page,
 }) => {
   await page.keyboard.type('A ');
-  await tapButton(page, 'Bold');
+  await getButton(page, 'Bold').tap();
   await page.keyboard.type('big ');
-  await tapButton(page, 'Bold');
+  await getButton(page, 'Bold').tap();
   await page.keyboard.type('day\n');
-  await tapButton(page, 'Code block');
+  await getButton(page, 'Code block').tap();
   await page.keyboard.type('echo "a" --b');
 
   await expect(getBody(page)).toHaveValue(
@@ -57,9 +54,9 @@ test('Bold leaves the trailing space of the selection outside, and Undo reverts 
   await page.keyboard.type('bold ');
   await page.keyboard.press('Shift+Home');
 
-  await tapButton(page, 'Bold');
+  await getButton(page, 'Bold').tap();
   await expect(getBody(page)).toHaveValue('**bold** ');
-  await tapButton(page, 'Undo');
+  await getButton(page, 'Undo').tap();
 
   await expect(getBody(page)).toHaveValue('bold ');
 });
@@ -96,12 +93,12 @@ test('Back saves the note with a category created in the picker', async ({
   page,
 }) => {
   await page.keyboard.type('Milk');
-  await tapButton(page, 'Category: none');
-  await tapButton(page, 'New category');
+  await getButton(page, 'Category: none').tap();
+  await getButton(page, 'New category').tap();
   await page.getByLabel('Name').fill('Home');
-  await tapButton(page, 'Save');
+  await getButton(page, 'Save').tap();
 
-  await tapButton(page, 'Back');
+  await getButton(page, 'Back').tap();
 
   await expect(page.getByRole('button', { name: 'Milk' })).toHaveText(
     'MilkHomeToday',

@@ -2,11 +2,8 @@ import type { Page } from '@playwright/test';
 import type { AppData } from '../../src/domain/appData';
 import { sortNoteCategories, sortNotes } from '../../src/domain/notes/noteList';
 import { defineStates } from '../screenshots/defineStates';
+import { getButton, getTab } from '../support/locators';
 import { pressAndHold } from '../support/touch';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function getFirstCard(page: Page, { notes }: AppData) {
   return getButton(page, sortNotes(notes)[0]?.title ?? '');
@@ -114,7 +111,7 @@ defineStates([
     name: 'notes-categories-empty',
     fixtures: ['empty'],
     open: async page => {
-      await page.getByRole('tab', { name: 'Settings' }).tap();
+      await getTab(page, 'Settings').tap();
       await getButton(page, 'Note categories').tap();
       await page.getByText('No categories yet').waitFor();
     },
