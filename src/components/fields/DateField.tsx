@@ -28,7 +28,7 @@ export default function DateField<Value extends IsoDate | null>({
   presets,
   today,
 }: DateFieldProps<Value>) {
-  const { DatePicker } = useServices();
+  const services = useServices();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const isCustomDate =
     value !== null && !presets.some(preset => preset.date === value);
@@ -62,7 +62,7 @@ export default function DateField<Value extends IsoDate | null>({
         />
       </ChipField>
       {isPickerOpen && (
-        <DatePicker
+        <services.DatePicker
           value={value ?? today}
           // The iOS calendar also reports each turn of its month wheel, so it stays open.
           onSelect={Platform.OS === 'ios' ? onChange : selectDate}

@@ -11,7 +11,7 @@ const GLOW_SHAPES = [
 /** Fills its parent with the theme's opaque background and glows. */
 function Backdrop() {
   const { glows } = useTheme();
-  const idPrefix = useId();
+  const backdropId = useId();
   return (
     <Background aria-hidden>
       <Svg
@@ -22,7 +22,7 @@ function Backdrop() {
       >
         <Defs>
           {glows.map((color, index) => (
-            <RadialGradient key={color} id={`${idPrefix}${index}`}>
+            <RadialGradient key={color} id={`${backdropId}${index}`}>
               <Stop offset={0} stopColor={color} />
               <Stop offset={1} stopColor={color} stopOpacity={0} />
             </RadialGradient>
@@ -32,7 +32,7 @@ function Backdrop() {
           <Ellipse
             key={color}
             {...GLOW_SHAPES[index]}
-            fill={`url(#${idPrefix}${index})`}
+            fill={`url(#${backdropId}${index})`}
           />
         ))}
       </Svg>
