@@ -142,6 +142,20 @@ test('the table renders only the rows near the viewport', async ({ page }) => {
   expect(await page.getByRole('checkbox').count()).toBeLessThan(40);
 });
 
+test('a chosen view scrolls into sight below a long summary', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 390, height: 740 });
+  await openBudget(page, { fixture: 'sample' });
+
+  await page.getByRole('radio', { name: 'Table' }).tap();
+
+  await expect(getButton(page, /^Dinner for 80, Catering/)).toBeInViewport({
+    ratio: 1,
+  });
+  await expect(page.getByRole('radio', { name: 'Table' })).toBeInViewport();
+});
+
 test('the chip of a new project scrolls into view', async ({ page }) => {
   const projects = ['Our wedding', 'Beach trip', 'New kitchen'].map(name =>
     buildProject({ name, createdAt: '2020-01-01T00:00:00.000Z' }),

@@ -18,6 +18,7 @@ import NoItems from './NoItems';
 import TableHeader from './TableHeader';
 import TotalsRow from './TotalsRow';
 import { useBudgetRows, type BudgetRow, type ViewMode } from './useBudgetRows';
+import { useRevealedView } from './useRevealedView';
 import { useTableLayout } from './useTableLayout';
 
 // Sorting must not make the list follow a row to its new index.
@@ -49,6 +50,7 @@ export default function BudgetList({
   const totals = sumItems(items);
   const layout = useTableLayout(items, totals);
   const actions = useItemActions();
+  const listRef = useRevealedView(viewMode, bottomPadding);
 
   function renderRow(row: BudgetRow) {
     switch (row.kind) {
@@ -75,6 +77,7 @@ export default function BudgetList({
 
   return (
     <FlashList
+      ref={listRef}
       data={rows}
       getItemType={row => row.kind}
       keyExtractor={(row, index) => `${row.kind}/${index}`}
