@@ -1,7 +1,7 @@
 import { isSameName } from '../utils/text';
 import { categoryNameSchema, getFieldError } from './fieldSchemas';
 
-interface NamedCategory {
+export interface NamedCategory {
   id: string;
   name: string;
 }

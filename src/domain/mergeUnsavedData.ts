@@ -1,25 +1,13 @@
-import { findRecord, type Identified } from '../utils/records';
+import { findRecord } from '../utils/records';
 import type { AppData } from './appData';
-import { findCategoryByName } from './categoryNames';
+import { findCategoryByName, type NamedCategory } from './categoryNames';
 import { SEEDED_EXPENSE_CATEGORIES } from './expenses/seededCategories';
+import { appendNewRecords } from './recordIds';
 import { repairReferences } from './repairReferences';
 import { DEFAULT_SETTINGS, type Settings } from './settings/schemas';
 
-interface Category extends Identified {
-  name: string;
-}
-
-/** Appends the records of `unsaved` whose ids are not in `stored`. */
-function appendRecords<T extends Identified>(
-  stored: readonly T[],
-  unsaved: readonly T[],
-): readonly T[] {
-  const storedIds = new Set(stored.map(({ id }) => id));
-  return stored.concat(unsaved.filter(({ id }) => !storedIds.has(id)));
-}
-
-/** Merges categories by id, then by name. `remap` points an unsaved record at its merged category. */
-function mergeCategories<T extends Category>(
+/** Merges categories by id, then by name. `remapCategoryId` points an unsaved record at its merged category. */
+function mergeCategories<T extends NamedCategory>(
   stored: readonly T[],
   unsaved: readonly T[],
 ) {
@@ -27,7 +15,9 @@ function mergeCategories<T extends Category>(
     findRecord(stored, id) ?? findCategoryByName(stored, name);
   return {
     categories: stored.concat(unsaved.filter(value => !findStored(value))),
-    remap: <Child extends { categoryId: string | null }>(child: Child) => {
+    remapCategoryId: <Child extends { categoryId: string | null }>(
+      child: Child,
+    ) => {
       const category = findRecord(unsaved, child.categoryId);
       const storedCategory = category && findStored(category);
       return { ...child, categoryId: storedCategory?.id ?? child.categoryId };
@@ -59,11 +49,11 @@ export function mergeUnsavedData(stored: AppData, unsaved: AppData): AppData {
     stored.noteCategories,
     unsaved.noteCategories,
   );
-  const { categories: expenseCategories, remap } = mergeCategories(
+  const { categories: expenseCategories, remapCategoryId } = mergeCategories(
     stored.expenseCategories,
     getUsedExpenseCategories(unsaved),
   );
-  const unsavedGoals = unsaved.goals.map(remap);
+  const unsavedGoals = unsaved.goals.map(remapCategoryId);
   const remainingGoals = stored.goals.filter(
     goal =>
       !unsavedGoals.some(
@@ -74,19 +64,25 @@ export function mergeUnsavedData(stored: AppData, unsaved: AppData): AppData {
   return repairReferences({
     settings: mergeSettings(stored.settings, unsaved.settings),
     noteCategories: noteMerge.categories,
-    notes: appendRecords(stored.notes, unsaved.notes.map(noteMerge.remap)),
-    projects: appendRecords(stored.projects, unsaved.projects),
-    budgetCategories: appendRecords(
+    notes: appendNewRecords(
+      stored.notes,
+      unsaved.notes.map(noteMerge.remapCategoryId),
+    ),
+    projects: appendNewRecords(stored.projects, unsaved.projects),
+    budgetCategories: appendNewRecords(
       stored.budgetCategories,
       unsaved.budgetCategories,
     ),
-    budgetItems: appendRecords(stored.budgetItems, unsaved.budgetItems),
+    budgetItems: appendNewRecords(stored.budgetItems, unsaved.budgetItems),
     expenseCategories,
-    expenses: appendRecords(stored.expenses, unsaved.expenses.map(remap)),
-    goals: appendRecords(remainingGoals, unsavedGoals),
-    recurringExpenses: appendRecords(
+    expenses: appendNewRecords(
+      stored.expenses,
+      unsaved.expenses.map(remapCategoryId),
+    ),
+    goals: appendNewRecords(remainingGoals, unsavedGoals),
+    recurringExpenses: appendNewRecords(
       stored.recurringExpenses,
-      unsaved.recurringExpenses.map(remap),
+      unsaved.recurringExpenses.map(remapCategoryId),
     ),
   });
 }

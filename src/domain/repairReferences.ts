@@ -1,9 +1,10 @@
-import { findRecord, indexById, type Identified } from '../utils/records';
+import { findRecord, indexById } from '../utils/records';
 import type { AppData } from './appData';
 import { UNCATEGORISED_NAME } from './budget/categories';
 import type { BudgetCategory, Project } from './budget/schemas';
-import { findCategoryByName } from './categoryNames';
+import { findCategoryByName, type NamedCategory } from './categoryNames';
 import type { ExpenseCategory } from './expenses/schemas';
+import { collectIds } from './recordIds';
 
 const FALLBACK_EXPENSE_CATEGORY: ExpenseCategory = {
   id: 'uncategorised',
@@ -11,12 +12,8 @@ const FALLBACK_EXPENSE_CATEGORY: ExpenseCategory = {
   icon: 'shapes',
 };
 
-function collectIds(records: readonly Identified[]): Set<string> {
-  return new Set(records.map(({ id }) => id));
-}
-
 /** Returns the id of the category that matches `fallback` by id or name, appending `fallback` to `categories` if none does. */
-function ensureCategory<T extends { id: string; name: string }>(
+function ensureCategory<T extends NamedCategory>(
   categories: T[],
   candidates: readonly T[],
   fallback: T,

@@ -6,6 +6,7 @@ import {
 import { SCHEMA_VERSION } from '../domain/settings/schemas';
 import type { KeyValueStorage } from '../services/types';
 import { splitIntoBatches } from '../utils/batches';
+import type { ProgressListener } from '../utils/progress';
 import type { Identified } from '../utils/records';
 import {
   BATCH_SIZE,
@@ -22,8 +23,7 @@ interface GenerationContent {
   data: AppData;
   /** Keys and raw values that are written after the records and before the commit key. */
   rawEntries?: [key: string, value: string][];
-  /** Receives the fraction of the records that is written. */
-  onProgress?: (fraction: number) => void;
+  onProgress?: ProgressListener;
 }
 
 async function removeKeys(storage: KeyValueStorage, keys: string[]) {

@@ -1,6 +1,7 @@
 import type { AppData } from '../domain/appData';
 import type { KeyValueStorage } from '../services/types';
 import { splitIntoBatches } from '../utils/batches';
+import type { ProgressListener } from '../utils/progress';
 import { listChanges, orderChanges, type Change } from './changes';
 import { commitGeneration, removeInactiveGenerations } from './generations';
 import { BATCH_SIZE, createRecoveryKey } from './keys';
@@ -15,7 +16,7 @@ interface WriteQueueOptions {
 }
 
 interface ReplaceCallbacks {
-  onProgress?: (fraction: number) => void;
+  onProgress?: ProgressListener;
   /** Must make `getData` return the new data before it returns. */
   onCommit: () => void;
 }

@@ -1,5 +1,5 @@
 import type { AppData } from '../domain/appData';
-import type { Identified } from '../utils/records';
+import { appendNewRecords } from '../domain/recordIds';
 import type { AppStore } from './types';
 
 /** Imports only add: a record whose id is already in use is left out. */
@@ -8,15 +8,6 @@ export interface ImportSlice {
   importExpenses: (
     additions: Pick<AppData, 'expenses' | 'expenseCategories'>,
   ) => void;
-}
-
-function appendNewRecords<T extends Identified>(
-  records: readonly T[],
-  additions: readonly T[],
-): readonly T[] {
-  const ids = new Set(records.map(({ id }) => id));
-  const newRecords = additions.filter(({ id }) => !ids.has(id));
-  return newRecords.length > 0 ? records.concat(newRecords) : records;
 }
 
 export function createImportSlice({ setState }: AppStore): ImportSlice {

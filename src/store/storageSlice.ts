@@ -7,11 +7,12 @@ import { openStorage, readLastExportTime } from '../storage/openStorage';
 import { NewerStorageError } from '../storage/readGeneration';
 import { createWriteQueue, type WriteQueue } from '../storage/writeQueue';
 import { getCurrentTimestamp } from '../utils/dates';
+import type { ProgressListener } from '../utils/progress';
 import type { AppStore } from './types';
 
 export interface RestoreProgress {
   stage: 'reading' | 'writing';
-  fraction: number;
+  ratio: number;
 }
 
 export interface StorageSlice {
@@ -32,10 +33,7 @@ export interface StorageSlice {
   /** Writes pending changes and retries failed ones. Never rejects; true if everything is stored. */
   flushWrites: () => Promise<boolean>;
   /** Replaces all data atomically. If it rejects, nothing changed. */
-  restoreData: (
-    data: AppData,
-    onProgress?: (fraction: number) => void,
-  ) => Promise<void>;
+  restoreData: (data: AppData, onProgress?: ProgressListener) => Promise<void>;
   /** Sets `lastExportedAt` to the current time. Never rejects. */
   markExported: () => Promise<void>;
 }

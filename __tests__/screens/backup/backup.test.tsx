@@ -364,6 +364,18 @@ describe('storage notices', () => {
     ).not.toBeOnTheScreen();
   });
 
+  it('retries a failed write every ten seconds', async () => {
+    const { services } = await writeNoteWithFailure();
+    await advanceTime(10_000);
+
+    services.storage.stopFailing();
+    await advanceTime(10_000);
+
+    expect((await readStoredData(services)).notes).toMatchObject([
+      { body: 'Unsaved' },
+    ]);
+  });
+
   it('exports the changes that could not be stored', async () => {
     const { user, services } = await writeNoteWithFailure();
 

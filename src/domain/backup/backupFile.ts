@@ -1,6 +1,8 @@
 import { splitIntoBatches } from '../../utils/batches';
+import type { ProgressListener } from '../../utils/progress';
 import { sumBy } from '../../utils/records';
 import { COLLECTION_NAMES, type Collections } from '../appData';
+import { decodeUtf8 } from '../fileText';
 import { repairReferences } from '../repairReferences';
 import { SCHEMA_VERSION } from '../settings/schemas';
 import {
@@ -15,21 +17,16 @@ import { FOREIGN_FILE_MESSAGE, validateBackup } from './validateBackup';
 const CHUNK_RECORD_COUNT = 100;
 
 interface BackupFileOptions {
-  /** Receives the fraction of the records that is validated. */
-  onProgress?: (fraction: number) => void;
+  onProgress?: ProgressListener;
 }
 
-function decodeText(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
+function parseJson(bytes: Uint8Array): unknown {
+  const text = decodeUtf8(bytes);
+  if (text === undefined) {
     throw new BackupError(
       "The file isn't UTF-8 text. Choose the .json file that Ringleaf exported, or save yours again as UTF-8.",
     );
   }
-}
-
-function parseJson(text: string): unknown {
   if (!/\S/.test(text)) {
     throw new BackupError('The file is empty.');
   }
@@ -49,7 +46,7 @@ export async function parseBackup(
   bytes: Uint8Array,
   { onProgress }: BackupFileOptions = {},
 ): Promise<Backup> {
-  const value = parseJson(decodeText(bytes));
+  const value = parseJson(bytes);
   const { exportedAt, data } = await validateBackup(value, onProgress);
   return { exportedAt, data: repairReferences(data) };
 }

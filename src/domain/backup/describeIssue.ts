@@ -1,6 +1,5 @@
 import type { GenericIssue } from 'valibot';
-
-const MAX_QUOTED_LENGTH = 40;
+import { toQuote } from '../fileText';
 
 /** The fields whose names do not read as nouns. */
 const FIELD_LABELS: Record<string, string> = {
@@ -18,10 +17,7 @@ const FIELD_LABELS: Record<string, string> = {
 /** Quotes the start of `value` on one line. */
 export function quoteValue(value: unknown): string {
   const text = typeof value === 'string' ? value : JSON.stringify(value);
-  const characters = Array.from(text.slice(0, MAX_QUOTED_LENGTH * 2 + 1));
-  const start = characters.slice(0, MAX_QUOTED_LENGTH).join('');
-  const ellipsis = characters.length > MAX_QUOTED_LENGTH ? '…' : '';
-  return `“${start.replace(/\s+/g, ' ')}${ellipsis}”`;
+  return `“${toQuote(text)}”`;
 }
 
 /** Converts the path `payments.0.dueDate` to "due date". */

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import type { ProgressListener } from '../../utils/progress';
 import { sumBy } from '../../utils/records';
 import { yieldToEventLoop } from '../../utils/scheduling';
 import {
@@ -60,7 +61,7 @@ function getValues(envelope: Envelope, name: CollectionName): unknown[] {
 async function validateCollections(
   envelope: Envelope,
   schemaVersion: number,
-  onProgress?: (fraction: number) => void,
+  onProgress?: ProgressListener,
 ): Promise<Collections> {
   const schemas = getRecordSchemas(schemaVersion);
   const collections = createEmptyCollections();
@@ -108,7 +109,7 @@ async function validateCollections(
 /** Validates the JSON value of a backup and migrates it to the current version. Throws `BackupError`. */
 export async function validateBackup(
   value: unknown,
-  onProgress?: (fraction: number) => void,
+  onProgress?: ProgressListener,
 ): Promise<Backup> {
   if (!v.is(envelopeSchema, value)) {
     throw new BackupError(FOREIGN_FILE_MESSAGE);

@@ -1,11 +1,7 @@
+import type { NamedCategory } from '../categoryNames';
 import { MAX_CATEGORY_NAME_LENGTH } from '../fieldSchemas';
-import { shortenText } from './importText';
+import { shortenText } from '../fileText';
 import { memoize } from './memoize';
-
-interface NamedCategory {
-  id: string;
-  name: string;
-}
 
 interface CategoryResolver<T> {
   /** Returns the category called `name`, creating it on first use. `name` must not be blank. */
@@ -15,7 +11,7 @@ interface CategoryResolver<T> {
 }
 
 /** Ignores case, character width, spacing and a final full stop. */
-function getLooseName(name: string): string {
+function normalizeName(name: string): string {
   return name
     .normalize('NFKC')
     .toLowerCase()
@@ -29,8 +25,8 @@ export function createCategoryResolver<T extends NamedCategory>(
 ): CategoryResolver<T> {
   const allCategories = [...categories];
   const byName = new Map(categories.map(entry => [entry.name, entry]));
-  const byLooseName = new Map(
-    categories.map(entry => [getLooseName(entry.name), entry]),
+  const byNormalizedName = new Map(
+    categories.map(entry => [normalizeName(entry.name), entry]),
   );
 
   function findOrCreateCategory(text: string): T {
@@ -38,12 +34,12 @@ export function createCategoryResolver<T extends NamedCategory>(
       text.replace(/\s+/g, ' '),
       MAX_CATEGORY_NAME_LENGTH,
     );
-    const looseName = getLooseName(name);
-    let category = byName.get(text) ?? byLooseName.get(looseName);
+    const normalizedName = normalizeName(name);
+    let category = byName.get(text) ?? byNormalizedName.get(normalizedName);
     if (!category) {
       category = createCategory(name, allCategories);
       allCategories.push(category);
-      byLooseName.set(looseName, category);
+      byNormalizedName.set(normalizedName, category);
     }
     return category;
   }

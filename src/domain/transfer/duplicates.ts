@@ -1,4 +1,5 @@
 import { groupBy, type Identified } from '../../utils/records';
+import { collectIds } from '../recordIds';
 
 const textEncoder = new TextEncoder();
 
@@ -44,12 +45,12 @@ export function findDuplicateIds<T extends Identified>(
   records: readonly T[],
   getContentKey: (record: T) => string,
 ): Set<string> {
-  const recordIds = new Set(records.map(({ id }) => id));
+  const recordIds = collectIds(records);
   const unmatchedRecords = groupBy(records, getContentKey);
   const duplicates = candidates.filter(
     candidate =>
       unmatchedRecords.get(getContentKey(candidate))?.pop() !== undefined ||
       recordIds.has(candidate.id),
   );
-  return new Set(duplicates.map(({ id }) => id));
+  return collectIds(duplicates);
 }

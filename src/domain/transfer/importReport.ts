@@ -17,7 +17,8 @@ export interface ImportReport {
 /** A record that a row or file gives, before it is compared with the existing records. */
 export interface ImportCandidate<T> {
   record: T;
-  source: string;
+  /** Called only for a duplicate: quoting every row of a large file is slow. */
+  getSource: () => string;
   /** What the import changes about the entry. */
   adjustments: ImportRemark[];
 }
@@ -43,9 +44,9 @@ export function selectNewRecords<T extends Identified>(
   const records: T[] = [];
   const skipped = results.filter(isRemark);
   const adjusted: ImportRemark[] = [];
-  for (const { record, source, adjustments } of candidates) {
+  for (const { record, getSource, adjustments } of candidates) {
     if (duplicateIds.has(record.id)) {
-      skipped.push({ source, reason: 'Already in Ringleaf' });
+      skipped.push({ source: getSource(), reason: 'Already in Ringleaf' });
     } else {
       records.push(record);
       adjusted.push(...adjustments);

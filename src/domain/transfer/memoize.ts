@@ -1,5 +1,5 @@
-/** Caches `compute` by its argument. Dates and category names repeat throughout a file. */
-export function memoize<Result extends object | string>(
+/** Caches `compute` by its argument. Dates, amounts and category names repeat throughout a file. */
+export function memoize<Result>(
   compute: (text: string) => Result,
 ): (text: string) => Result {
   const results = new Map<string, Result>();

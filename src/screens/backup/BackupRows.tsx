@@ -2,10 +2,10 @@ import Download from 'lucide-react-native/icons/download';
 import FolderDown from 'lucide-react-native/icons/folder-down';
 import Upload from 'lucide-react-native/icons/upload';
 import ListRow from '../../components/controls/ListRow';
+import { useExclusiveTask } from '../../components/controls/useExclusiveTask';
 import Divider from '../../components/layout/Divider';
 import { useAppStore } from '../../context/StoreContext';
 import { describeLastExport } from '../../domain/backup/describeLastExport';
-import { useExclusiveTask } from './useExclusiveTask';
 import { useExportBackup, type ExportTarget } from './useExportBackup';
 import { useRestoreBackup } from './useRestoreBackup';
 

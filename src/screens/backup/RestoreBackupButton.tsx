@@ -1,7 +1,7 @@
 import Button from '../../components/controls/Button';
+import { useExclusiveTask } from '../../components/controls/useExclusiveTask';
 import { useAppStore } from '../../context/StoreContext';
 import { isFreshInstall } from '../../domain/appData';
-import { useExclusiveTask } from './useExclusiveTask';
 import { useRestoreBackup } from './useRestoreBackup';
 
 /** Offers a restore on a fresh install, and renders nothing once there is data to lose. */

@@ -8,9 +8,11 @@ import { useAppStore } from '../../context/StoreContext';
 import RestoreProgressOverlay from './RestoreProgressOverlay';
 import StorageBanner from './StorageBanner';
 import { useStorageNotice } from './useStorageNotice';
+import { useWriteRetry } from './useWriteRetry';
 
 /** Shows storage problems in a banner above `children`, and a restore's progress over them. */
 export default function StorageNotices({ children }: PropsWithChildren) {
+  useWriteRetry();
   const notice = useStorageNotice();
   const restoreProgress = useAppStore(state => state.restoreProgress);
   const insets = useSafeAreaInsets();

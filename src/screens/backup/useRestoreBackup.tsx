@@ -37,8 +37,8 @@ export function useRestoreBackup(): () => Promise<void> {
 
   /** Returns undefined if the user cancels or the file is refused. */
   async function pickBackup(): Promise<Backup | undefined> {
-    const onProgress = (fraction: number) =>
-      setRestoreProgress({ stage: 'reading', fraction });
+    const onProgress = (ratio: number) =>
+      setRestoreProgress({ stage: 'reading', ratio });
     try {
       const [file] = await services.filePicker.pickFiles({
         allowMultiple: false,
@@ -69,8 +69,8 @@ export function useRestoreBackup(): () => Promise<void> {
   }
 
   async function replaceData({ data }: Backup): Promise<void> {
-    const onProgress = (fraction: number) =>
-      setRestoreProgress({ stage: 'writing', fraction });
+    const onProgress = (ratio: number) =>
+      setRestoreProgress({ stage: 'writing', ratio });
     onProgress(0);
     try {
       await restoreData(data, onProgress);

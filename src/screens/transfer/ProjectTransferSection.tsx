@@ -1,5 +1,6 @@
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Callout from '../../components/display/Callout';
+import DividedGroup from '../../components/layout/DividedGroup';
 import Section from '../../components/layout/Section';
 import { useMoneyFormat } from '../../context/MoneyFormatContext';
 import { useAppStore } from '../../context/StoreContext';
@@ -7,7 +8,6 @@ import { sortProjects } from '../../domain/budget/projects';
 import { exportBudgetItems } from '../../domain/transfer/exportBudgetItems';
 import { toSafeFileName } from '../../utils/fileNames';
 import { groupBy } from '../../utils/records';
-import DividedGroup from './DividedGroup';
 import ExportRow from './export/ExportRow';
 
 export default function ProjectTransferSection() {

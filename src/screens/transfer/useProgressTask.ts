@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import type { ProgressListener } from '../../domain/transfer/types';
+import type { ProgressListener } from '../../utils/progress';
 import { yieldToEventLoop } from '../../utils/scheduling';
 
 export type ProgressTask<Result> = (

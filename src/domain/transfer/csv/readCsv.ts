@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { formatCount } from '../../../utils/text';
+import { decodeUtf8, normalizeText } from '../../fileText';
 import { ImportRejection } from '../importRejection';
-import { decodeUtf8, normalizeText } from '../importText';
 import { MAX_CSV_COLUMN_COUNT, MAX_CSV_ROW_COUNT } from '../limits';
 
 export interface CsvRow {

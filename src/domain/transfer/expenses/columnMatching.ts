@@ -57,14 +57,16 @@ export function findNamedColumn(
   return findNamedColumns(foldHeaders(headers), names)[0] ?? null;
 }
 
-function isMostly(cells: string[], isMatch: (cell: string) => boolean) {
+function hasMajority(cells: string[], isMatch: (cell: string) => boolean) {
   return cells.filter(isMatch).length * 2 > cells.length;
 }
 
 function isDirectionSample(cells: string[]): boolean {
   return (
     cells.some(cell => getRowKind(cell) === 'spending') &&
-    isMostly(cells, cell => ['spending', 'income'].includes(getRowKind(cell)))
+    hasMajority(cells, cell =>
+      ['spending', 'income'].includes(getRowKind(cell)),
+    )
   );
 }
 
@@ -75,7 +77,7 @@ export function matchColumns(
 ): ColumnMapping {
   const foldedHeaders = foldHeaders(headers);
   const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT);
-  const freeIndexes = new Set(headers.keys());
+  const unassignedIndexes = new Set(headers.keys());
 
   function getSample(index: number): string[] {
     return sampleRows.map(({ cells }) => cells[index] ?? '').filter(Boolean);
@@ -87,36 +89,40 @@ export function matchColumns(
     candidateHeaders = foldedHeaders,
   ) {
     const indexes = findNamedColumns(candidateHeaders, names).filter(index =>
-      freeIndexes.has(index),
+      unassignedIndexes.has(index),
     );
     return indexes.find(index => getSample(index).some(isMatch)) ?? indexes[0];
   }
 
   function findByContent(isMatch: (sample: string[]) => boolean) {
-    const indexes = [...freeIndexes].filter(index => isMatch(getSample(index)));
+    const indexes = [...unassignedIndexes].filter(index =>
+      isMatch(getSample(index)),
+    );
     return indexes.length === 1 ? indexes[0] : undefined;
   }
 
-  function claimColumn(index: number | undefined): number | null {
-    return index !== undefined && freeIndexes.delete(index) ? index : null;
+  function assignColumn(index: number | undefined): number | null {
+    return index !== undefined && unassignedIndexes.delete(index)
+      ? index
+      : null;
   }
 
-  const date = claimColumn(
+  const date = assignColumn(
     findByHeader(HEADER_NAMES.date, cell => hasDate(readDateCell(cell))) ??
-      findByContent(sample => isMostly(sample, isDateText)),
+      findByContent(sample => hasMajority(sample, isDateText)),
   );
   const spendingHeaders = foldedHeaders.map(header =>
     isIncomeHeader(header) ? '' : header,
   );
-  const amount = claimColumn(
+  const amount = assignColumn(
     findByHeader(HEADER_NAMES.amount, isAmountText, spendingHeaders) ??
-      findByContent(sample => isMostly(sample, isAmountText)),
+      findByContent(sample => hasMajority(sample, isAmountText)),
   );
-  const category = claimColumn(findByHeader(HEADER_NAMES.category, Boolean));
-  const note = claimColumn(findByHeader(HEADER_NAMES.note, Boolean));
+  const category = assignColumn(findByHeader(HEADER_NAMES.category, Boolean));
+  const note = assignColumn(findByHeader(HEADER_NAMES.note, Boolean));
   // A second such column belongs to the balance, which follows the amount.
-  const direction = claimColumn(
-    [...freeIndexes].find(index => isDirectionSample(getSample(index))),
+  const direction = assignColumn(
+    [...unassignedIndexes].find(index => isDirectionSample(getSample(index))),
   );
   return { date, amount, category, note, direction };
 }

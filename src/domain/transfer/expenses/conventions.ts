@@ -31,7 +31,7 @@ export interface ImportQuestion {
 }
 
 /** The value of a convention if the rows prove it, or else the question that settles it. */
-type Finding<Value> =
+type Inference<Value> =
   | { value: Value; question?: undefined }
   | { value?: undefined; question: ImportQuestion };
 
@@ -43,11 +43,11 @@ const DATE_ORDER_LABELS: Record<DateOrder, string> = {
   yearFirst: 'Year first',
 };
 
-function findDateOrder(rows: ExpenseRow[]): Finding<DateOrder> {
-  const fittingOrders = DATE_ORDERS.filter(order =>
+function findDateOrder(rows: ExpenseRow[]): Inference<DateOrder> {
+  const validOrders = DATE_ORDERS.filter(order =>
     rows.every(row => row.dateReadings[order]),
   );
-  const orders = fittingOrders.length > 0 ? fittingOrders : DATE_ORDERS;
+  const orders = validOrders.length > 0 ? validOrders : DATE_ORDERS;
   const distinctRows = [
     ...new Map(rows.map(row => [row.dateText, row])).values(),
   ];
@@ -71,7 +71,7 @@ function findDateOrder(rows: ExpenseRow[]): Finding<DateOrder> {
   return { question: { convention: 'dateOrder', prompt, options } };
 }
 
-function findDecimalStyle(rows: ExpenseRow[]): Finding<DecimalSeparator> {
+function findDecimalStyle(rows: ExpenseRow[]): Inference<DecimalSeparator> {
   const magnitudes = rows.map(row => row.amountCell.magnitude);
   const example = magnitudes.find(isAmbiguousNumber)?.replace(/^\D+|\D+$/g, '');
   if (example === undefined) {
@@ -99,7 +99,7 @@ function findDecimalStyle(rows: ExpenseRow[]): Finding<DecimalSeparator> {
   return { question: { convention: 'decimalSeparator', prompt, options } };
 }
 
-function findSpendingSign(rows: ExpenseRow[]): Finding<AmountSign> {
+function findSpendingSign(rows: ExpenseRow[]): Inference<AmountSign> {
   const signedRows = rows.filter(row => NON_ZERO_DIGIT.test(row.amountText));
   const negativeRows = signedRows.filter(
     row => row.amountCell.sign === 'negative',
@@ -137,7 +137,7 @@ export function findConventions(
   const style = findDecimalStyle(rows);
   const sign = findSpendingSign(rows);
   const questions = [order, style, sign].flatMap(
-    finding => finding.question ?? [],
+    inference => inference.question ?? [],
   );
   const dateOrder = order.value ?? answers.dateOrder;
   const decimalSeparator = style.value ?? answers.decimalSeparator;

@@ -1,8 +1,9 @@
 import { getCurrentTimestamp } from '../../../utils/dates';
 import { MAX_EXPENSE_NOTE_LENGTH, type Expense } from '../../expenses/schemas';
+import { shortenText } from '../../fileText';
 import { getPossibleDates } from '../dateSpellings';
 import type { ImportCandidate, ImportRemark } from '../importReport';
-import { shortenText } from '../importText';
+import { memoize } from '../memoize';
 import { findMostCommon } from '../mostCommon';
 import { parseMagnitude } from './amountCells';
 import type { FileConventions } from './conventions';
@@ -30,7 +31,9 @@ function getAmountReason(amountText: string): string {
     : "The amount isn't a number";
 }
 
-function findUsualCurrency(rows: readonly ExpenseRow[]): string | undefined {
+function findMostCommonCurrency(
+  rows: readonly ExpenseRow[],
+): string | undefined {
   return findMostCommon(rows.map(({ currency }) => currency).filter(Boolean));
 }
 
@@ -41,12 +44,13 @@ export function createCandidateBuilder(
   getCategoryId: (name: string) => string,
 ): (row: ExpenseRow) => ImportCandidate<Expense> | ImportRemark {
   const createdAt = getCurrentTimestamp();
-  const usualCurrency = findUsualCurrency(rows);
+  const mostCommonCurrency = findMostCommonCurrency(rows);
+  const readMagnitude = memoize(text => parseMagnitude(text, decimalSeparator));
 
   return row => {
     const { id, rowNumber, dateReadings, amountText, amountCell } = row;
     const date = dateReadings[dateOrder] ?? getOnlyDate(row);
-    const amount = parseMagnitude(amountCell.magnitude, decimalSeparator);
+    const amount = readMagnitude(amountCell.magnitude);
     if (date === undefined) {
       return createRowRemark(rowNumber, row.dateText, DATE_REASON);
     }
@@ -60,20 +64,20 @@ export function createCandidateBuilder(
     if (amount === 0) {
       return createRowRemark(rowNumber, row.note, 'The amount is zero');
     }
-    const source = describeRow(rowNumber, row.note || amountText);
+    const getSource = () => describeRow(rowNumber, row.note || amountText);
     if (amountCell.sign !== spendingSign) {
-      return { source, reason: INCOME_REASON };
+      return { source: getSource(), reason: INCOME_REASON };
     }
     const categoryId = getCategoryId(row.categoryName);
     const note = shortenText(row.note, MAX_EXPENSE_NOTE_LENGTH);
     const adjustments: ImportRemark[] = [];
     if (note !== row.note) {
-      adjustments.push({ source, reason: SHORTENED_REASON });
+      adjustments.push({ source: getSource(), reason: SHORTENED_REASON });
     }
-    if (row.currency !== '' && row.currency !== usualCurrency) {
-      adjustments.push({ source, reason: CURRENCY_REASON });
+    if (row.currency !== '' && row.currency !== mostCommonCurrency) {
+      adjustments.push({ source: getSource(), reason: CURRENCY_REASON });
     }
     const record = { id, amount, categoryId, date, note, createdAt };
-    return { record, source, adjustments };
+    return { record, getSource, adjustments };
   };
 }

@@ -1,9 +1,9 @@
+import { toQuote } from '../../fileText';
 import { unescapeFormula } from '../csv/formulaEscaping';
 import type { CsvRow } from '../csv/readCsv';
 import { hasDate, readDateCell, type DateReadings } from '../dateSpellings';
 import { createIdDeriver } from '../duplicates';
 import type { ImportRemark } from '../importReport';
-import { toQuote } from '../importText';
 import { memoize } from '../memoize';
 import { readAmountCell, type AmountCell } from './amountCells';
 import { findNamedColumn, type ColumnMapping } from './columnMatching';
@@ -64,6 +64,7 @@ export function createRowReader(
 ): (row: CsvRow) => ExpenseRow | ImportRemark {
   const deriveId = createIdDeriver();
   const readDate = memoize(readDateCell);
+  const readAmount = memoize(readAmountCell);
   const readText = memoize(text => cleanCellText(unescapeFormula(text)));
   const readKind = memoize(getRowKind);
   // "Valuta" heads a currency in Dutch, but a date in German and Italian.
@@ -84,7 +85,7 @@ export function createRowReader(
     const amountText = getCell(cells, columns.amount);
     const note = readText(getCell(cells, columns.note));
     const dateReadings = readDate(dateText);
-    const amountCell = readAmountCell(amountText);
+    const amountCell = readAmount(amountText);
 
     if (hasExtraCells(cells)) {
       const reason =

@@ -1,6 +1,6 @@
+import { toQuote } from '../../fileText';
 import { readCsv, type CsvRow } from '../csv/readCsv';
 import { ImportRejection } from '../importRejection';
-import { toQuote } from '../importText';
 import { findMostCommon } from '../mostCommon';
 import { isAmountText } from './amountCells';
 import {
@@ -76,10 +76,11 @@ export function readExpenseTable(bytes: Uint8Array): ExpenseTable {
   if (rows.length === 0) {
     throw new ImportRejection('This file has column names but no rows.');
   }
-  const usualCellCount =
+  const mostCommonCellCount =
     findMostCommon(rows.map(({ cells }) => cells.length)) ?? 0;
   const headers =
-    allRows[headerIndex]?.cells ?? new Array<string>(usualCellCount).fill('');
+    allRows[headerIndex]?.cells ??
+    new Array<string>(mostCommonCellCount).fill('');
   if (headers.length < MIN_COLUMN_COUNT) {
     throw new ImportRejection(
       'No table was found in this file. It needs a date column and an amount column, separated by commas, semicolons or tabs.',
@@ -89,7 +90,7 @@ export function readExpenseTable(bytes: Uint8Array): ExpenseTable {
     headers,
     rows,
     rowsAboveHeader: allRows.slice(0, headerIndex + 1).filter(isDataRow),
-    cellCount: Math.max(headers.length, usualCellCount),
+    cellCount: Math.max(headers.length, mostCommonCellCount),
     matchedColumns: matchColumns(headers, rows),
   };
 }

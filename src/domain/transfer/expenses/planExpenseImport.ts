@@ -1,15 +1,18 @@
 import { createId } from '../../../utils/id';
+import {
+  mapInBatches,
+  scaleProgress,
+  type ProgressListener,
+} from '../../../utils/progress';
 import { findRecord } from '../../../utils/records';
 import { formatCount } from '../../../utils/text';
 import type { AppData } from '../../appData';
 import type { Expense, ExpenseCategory } from '../../expenses/schemas';
-import { mapInBatches, scaleProgress } from '../batches';
+import { normalizeText } from '../../fileText';
 import { createCategoryResolver } from '../categoryResolver';
 import { isRemark, selectNewRecords, type ImportReport } from '../importReport';
-import { normalizeText } from '../importText';
 import { MAX_NEW_EXPENSE_CATEGORY_COUNT } from '../limits';
 import { memoize } from '../memoize';
-import type { ProgressListener } from '../types';
 import type { ColumnMapping } from './columnMatching';
 import {
   findConventions,

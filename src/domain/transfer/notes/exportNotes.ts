@@ -1,10 +1,9 @@
 import { strToU8, zipSync, type Zippable } from 'fflate';
 import { toSafeFileName } from '../../../utils/fileNames';
+import { mapInBatches, type ProgressListener } from '../../../utils/progress';
 import { compareStrings } from '../../../utils/text';
 import { getDisplayTitle } from '../../notes/displayTitle';
 import type { Note } from '../../notes/schemas';
-import { mapInBatches } from '../batches';
-import type { ProgressListener } from '../types';
 import { formatNoteFile } from './noteFile';
 import type { NoteRecords } from './planNoteImport';
 

@@ -1,12 +1,17 @@
 import { toSafeFileName } from '../../../utils/fileNames';
 import { formatCount, isSameName, isWithinLength } from '../../../utils/text';
 import {
+  decodeUtf8,
+  normalizeText,
+  shortenText,
+  toQuote,
+} from '../../fileText';
+import {
   MAX_NOTE_BODY_LENGTH,
   MAX_NOTE_TITLE_LENGTH,
   type Note,
 } from '../../notes/schemas';
 import type { ImportRemark } from '../importReport';
-import { decodeUtf8, normalizeText, shortenText, toQuote } from '../importText';
 import { formatFrontMatter, splitFrontMatter } from './frontMatter';
 import { readNoteFields } from './noteFields';
 import { splitNotePath } from './notePaths';

@@ -1,8 +1,12 @@
 import { splitIntoBatches } from '../../../utils/batches';
+import {
+  mapInBatches,
+  scaleProgress,
+  type ProgressListener,
+} from '../../../utils/progress';
 import { sumBy } from '../../../utils/records';
 import { formatCount } from '../../../utils/text';
 import { MAX_NOTE_BODY_LENGTH } from '../../notes/schemas';
-import { mapInBatches, scaleProgress } from '../batches';
 import { ImportRejection } from '../importRejection';
 import type { ImportRemark } from '../importReport';
 import {
@@ -10,7 +14,6 @@ import {
   MAX_NOTES_BYTE_COUNT,
   MAX_NOTES_ENTRY_COUNT,
 } from '../limits';
-import type { NamedBytes, ProgressListener } from '../types';
 import {
   isArchive,
   listArchive,
@@ -19,6 +22,11 @@ import {
 } from './noteArchive';
 import { TOO_LONG_REASON, type NoteFile } from './noteFile';
 import { splitNotePath } from './notePaths';
+
+export interface NamedBytes {
+  name: string;
+  bytes: Uint8Array;
+}
 
 interface Archive {
   bytes: Uint8Array;

@@ -1,17 +1,20 @@
 import { v5 as createNameUuid } from 'uuid';
 import { getCurrentTimestamp } from '../../../utils/dates';
 import { createId } from '../../../utils/id';
+import {
+  mapInBatches,
+  scaleProgress,
+  type ProgressListener,
+} from '../../../utils/progress';
 import type { AppData } from '../../appData';
 import { getNextNoteCategoryColour } from '../../notes/categoryColours';
 import type { Note } from '../../notes/schemas';
-import { mapInBatches, scaleProgress } from '../batches';
 import { createCategoryResolver } from '../categoryResolver';
 import { createIdDeriver } from '../duplicates';
 import { ImportRejection } from '../importRejection';
 import { isRemark, selectNewRecords, type ImportReport } from '../importReport';
-import type { NamedBytes, ProgressListener } from '../types';
 import { normalizeBody, parseNoteFile, type NoteFile } from './noteFile';
-import { collectNoteFiles } from './noteSources';
+import { collectNoteFiles, type NamedBytes } from './noteSources';
 
 export type NoteRecords = Pick<AppData, 'notes' | 'noteCategories'>;
 
@@ -64,7 +67,7 @@ export async function planNoteImport(
       categoryId: categoryName ? resolveCategory(categoryName).id : null,
       ...content,
     };
-    return { record: note, source: file.path, adjustments };
+    return { record: note, getSource: () => file.path, adjustments };
   }
 
   const results = await mapInBatches(

@@ -5,20 +5,25 @@ import Share from 'lucide-react-native/icons/share';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useCallback } from 'react';
 import Button from '../../../components/controls/Button';
+import { useExclusiveTask } from '../../../components/controls/useExclusiveTask';
 import Callout from '../../../components/display/Callout';
+import TaskProgress from '../../../components/display/TaskProgress';
 import {
   useCloseSheet,
   useOverlays,
 } from '../../../components/overlays/OverlayContext';
 import Sheet from '../../../components/overlays/Sheet';
 import { useServices } from '../../../context/ServicesContext';
-import type { ProgressListener } from '../../../domain/transfer/types';
-import { useExclusiveTask } from '../../backup/useExclusiveTask';
+import type { ProgressListener } from '../../../utils/progress';
 import FileSummary from '../FileSummary';
-import TaskProgress from '../TaskProgress';
 import { useProgressTask } from '../useProgressTask';
 
-type Handover = 'shared' | 'saved';
+const FAILURE_MESSAGES = {
+  share: "The file couldn't be shared. Try again.",
+  save: "The file couldn't be saved. Try again.",
+};
+
+type ExportTarget = keyof typeof FAILURE_MESSAGES;
 
 export interface ExportSheetProps {
   title: string;
@@ -46,7 +51,7 @@ export default function ExportSheet({
   const { fileSystem, filePicker, shareSheet } = useServices();
   const { showToast, showErrorToast } = useOverlays();
   const closeSheet = useCloseSheet();
-  const { runningKind, startTask } = useExclusiveTask<Handover>();
+  const { runningKind, startTask } = useExclusiveTask<ExportTarget>();
   const writeFile = useCallback(
     async (onProgress: ProgressListener) =>
       fileSystem.writeTemporaryFile(fileName, await createBytes(onProgress)),
@@ -54,16 +59,16 @@ export default function ExportSheet({
   );
   const { result: path, ratio, failure } = useProgressTask(writeFile);
 
-  async function handOverFile(filePath: string, action: Handover) {
-    const handOver =
-      action === 'shared' ? shareSheet.shareFile : filePicker.saveFile;
+  async function exportFile(filePath: string, target: ExportTarget) {
+    const sendFile =
+      target === 'share' ? shareSheet.shareFile : filePicker.saveFile;
     try {
-      if ((await handOver({ path: filePath, mimeType })) === 'completed') {
+      if ((await sendFile({ path: filePath, mimeType })) === 'completed') {
         closeSheet();
         showToast(`${contents} exported`);
       }
     } catch {
-      showErrorToast(`The file couldn't be ${action}. Try again.`);
+      showErrorToast(FAILURE_MESSAGES[target]);
     }
   }
 
@@ -79,17 +84,15 @@ export default function ExportSheet({
         <Button
           label="Share"
           icon={Share}
-          isBusy={runningKind === 'shared'}
-          onPress={() =>
-            startTask('shared', () => handOverFile(path, 'shared'))
-          }
+          isBusy={runningKind === 'share'}
+          onPress={() => startTask('share', () => exportFile(path, 'share'))}
         />
         <Button
           label="Save to a file"
           icon={FolderDown}
           variant="tonal"
-          isBusy={runningKind === 'saved'}
-          onPress={() => startTask('saved', () => handOverFile(path, 'saved'))}
+          isBusy={runningKind === 'save'}
+          onPress={() => startTask('save', () => exportFile(path, 'save'))}
         />
       </>
     );

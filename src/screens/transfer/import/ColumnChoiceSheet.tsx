@@ -1,4 +1,5 @@
 import ListRow from '../../../components/controls/ListRow';
+import DividedGroup from '../../../components/layout/DividedGroup';
 import { useCloseSheet } from '../../../components/overlays/OverlayContext';
 import Sheet from '../../../components/overlays/Sheet';
 import {
@@ -6,7 +7,6 @@ import {
   getColumnName,
   type ExpenseTable,
 } from '../../../domain/transfer/expenses/expenseTable';
-import DividedGroup from '../DividedGroup';
 
 interface ColumnChoiceSheetProps {
   title: string;

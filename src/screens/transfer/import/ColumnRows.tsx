@@ -5,6 +5,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import TextAlignStart from 'lucide-react-native/icons/text-align-start';
 import type { LucideIcon } from 'lucide-react-native';
 import ListRow from '../../../components/controls/ListRow';
+import DividedGroup from '../../../components/layout/DividedGroup';
 import Section from '../../../components/layout/Section';
 import { useOverlays } from '../../../components/overlays/OverlayContext';
 import type {
@@ -15,7 +16,6 @@ import {
   getColumnName,
   type ExpenseTable,
 } from '../../../domain/transfer/expenses/expenseTable';
-import DividedGroup from '../DividedGroup';
 import ColumnChoiceSheet from './ColumnChoiceSheet';
 
 interface FieldRow {

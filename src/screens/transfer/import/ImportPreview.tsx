@@ -1,9 +1,9 @@
 import Shapes from 'lucide-react-native/icons/shapes';
 import type { ReactElement } from 'react';
 import Callout from '../../../components/display/Callout';
+import DividedGroup from '../../../components/layout/DividedGroup';
 import Section from '../../../components/layout/Section';
 import type { ImportReport } from '../../../domain/transfer/importReport';
-import DividedGroup from '../DividedGroup';
 import ImportCounts from './ImportCounts';
 import RemarkSection from './RemarkSection';
 

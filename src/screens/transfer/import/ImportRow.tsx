@@ -1,10 +1,10 @@
 import Download from 'lucide-react-native/icons/download';
 import type { ComponentType } from 'react';
 import ListRow from '../../../components/controls/ListRow';
+import { useExclusiveTask } from '../../../components/controls/useExclusiveTask';
 import { useOverlays } from '../../../components/overlays/OverlayContext';
 import { useServices } from '../../../context/ServicesContext';
 import { useAppStore } from '../../../context/StoreContext';
-import { useExclusiveTask } from '../../backup/useExclusiveTask';
 import type { PickedImportProps } from './ImportSheet';
 
 interface ImportRowProps {

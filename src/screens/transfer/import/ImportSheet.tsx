@@ -3,6 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type PropsWithChildren } from 'react';
 import Button from '../../../components/controls/Button';
 import EmptyState from '../../../components/display/EmptyState';
+import TaskProgress from '../../../components/display/TaskProgress';
 import {
   useCloseSheet,
   useOverlays,
@@ -13,7 +14,6 @@ import { ImportRejection } from '../../../domain/transfer/importRejection';
 import type { PickedFile } from '../../../services/types';
 import { formatCount } from '../../../utils/text';
 import FileSummary from '../FileSummary';
-import TaskProgress from '../TaskProgress';
 import type { TaskState } from '../useProgressTask';
 
 export interface PickedImportProps {

@@ -1,12 +1,12 @@
 import styled from 'styled-components/native';
 import ListRow from '../../../components/controls/ListRow';
 import AppText from '../../../components/display/AppText';
+import DividedGroup from '../../../components/layout/DividedGroup';
 import type {
   FileConventions,
   ImportQuestion,
 } from '../../../domain/transfer/expenses/conventions';
 import { spacing } from '../../../theme/tokens';
-import DividedGroup from '../DividedGroup';
 
 interface QuestionGroupProps {
   question: ImportQuestion;

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
+import DividedGroup from '../../../components/layout/DividedGroup';
 import Section from '../../../components/layout/Section';
 import type { ImportRemark } from '../../../domain/transfer/importReport';
 import { groupBy } from '../../../utils/records';
-import DividedGroup from '../DividedGroup';
 import RemarkGroup from './RemarkGroup';
 
 interface RemarkSectionProps {

@@ -1,14 +1,12 @@
 import { ImportRejection } from '../../../domain/transfer/importRejection';
 import { formatMegabytes } from '../../../domain/transfer/limits';
-import type {
-  NamedBytes,
-  ProgressListener,
-} from '../../../domain/transfer/types';
+import type { NamedBytes } from '../../../domain/transfer/notes/noteSources';
 import {
   FileTooLargeError,
   readPickedFile,
 } from '../../../services/readPickedFile';
 import type { AppServices, PickedFile } from '../../../services/types';
+import type { ProgressListener } from '../../../utils/progress';
 import { sumBy } from '../../../utils/records';
 
 /** Reads `files`. Throws `ImportRejection` before reading past `maxByteCount` in total. */

@@ -1,7 +1,6 @@
 import { useCallback, useRef, useState } from 'react';
 import { useServices } from '../../../context/ServicesContext';
 import { useStoreApi } from '../../../context/StoreContext';
-import { scaleProgress } from '../../../domain/transfer/batches';
 import type { ColumnMapping } from '../../../domain/transfer/expenses/columnMatching';
 import type { FileConventions } from '../../../domain/transfer/expenses/conventions';
 import {
@@ -10,8 +9,8 @@ import {
 } from '../../../domain/transfer/expenses/expenseTable';
 import { planExpenseImport } from '../../../domain/transfer/expenses/planExpenseImport';
 import { MAX_CSV_BYTE_COUNT } from '../../../domain/transfer/limits';
-import type { ProgressListener } from '../../../domain/transfer/types';
 import type { PickedFile } from '../../../services/types';
+import { scaleProgress, type ProgressListener } from '../../../utils/progress';
 import { useProgressTask } from '../useProgressTask';
 import { readImportFiles } from './readImportFiles';
 

@@ -1,6 +1,6 @@
 import styled, { useTheme } from 'styled-components/native';
-import AppText from '../../components/display/AppText';
-import ProgressBar from '../../components/display/ProgressBar';
+import AppText from './AppText';
+import ProgressBar from './ProgressBar';
 import { spacing } from '../../theme/tokens';
 
 interface TaskProgressProps {

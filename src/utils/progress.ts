@@ -1,6 +1,8 @@
-import { splitIntoBatches } from '../../utils/batches';
-import { yieldToEventLoop } from '../../utils/scheduling';
-import type { ProgressListener } from './types';
+import { splitIntoBatches } from './batches';
+import { yieldToEventLoop } from './scheduling';
+
+/** Receives the completed share of a task, from 0 to 1. */
+export type ProgressListener = (ratio: number) => void;
 
 /** Maps `values`, reporting progress and yielding to the event loop between batches. */
 export async function mapInBatches<Value, Result>(

@@ -1,7 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
-import Divider from '../../components/layout/Divider';
-import RowGroup from '../../components/layout/RowGroup';
+import Divider from './Divider';
+import RowGroup from './RowGroup';
 
 interface DividedGroupProps extends Pick<ViewProps, 'role' | 'aria-label'> {
   /** Elements with keys. */

@@ -1,6 +1,6 @@
-import { isWithinLength } from '../../utils/text';
+import { isWithinLength } from '../utils/text';
 
-const MAX_QUOTE_LENGTH = 32;
+const MAX_QUOTE_LENGTH = 40;
 
 const utf8Decoder = new TextDecoder('utf-8', { fatal: true });
 
@@ -31,7 +31,7 @@ export function shortenText(text: string, maxLength: number): string {
   return `${codePoints.slice(0, maxLength - 1).join('')}…`;
 }
 
-/** Shortens `text` from a file to one line that a preview can quote. */
+/** Shortens `text` from a file to one line that a message can quote. */
 export function toQuote(text: string): string {
   return shortenText(text, MAX_QUOTE_LENGTH).replace(/\s/g, ' ');
 }
