@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import AppText from '../../../components/display/AppText';
 import IconTile from '../../../components/display/IconTile';
@@ -7,14 +8,15 @@ import { useMoneyFormat } from '../../../context/MoneyFormatContext';
 import { DEFAULT_MONTH } from '../../../domain/expenses/goals';
 import { sizes, spacing } from '../../../theme/tokens';
 import { estimateFigureWidth, typography } from '../../../theme/typography';
-import { useLayout } from '../../../theme/useLayout';
 import type { StyledCategory } from '../categories/useStyledCategories';
 import type { useGoalsForm } from './useGoalsForm';
 
 /** Fits the largest amount and the field's padding, at a font scale of 1. */
 const FIELD_WIDTH_WITHOUT_SYMBOL = 156;
-/** Below this `textWidth`, a category's field moves under its name. */
-const MIN_INLINE_TEXT_WIDTH = 320;
+/** A category's field moves under its name rather than leave it less than this. */
+const MIN_NAME_WIDTH = 84;
+/** The sheet's padding, the icon tile and the gaps of a row. */
+const ROW_INSET = 2 * spacing.xl + sizes.tile + 2 * spacing.md;
 
 interface GoalFieldsProps {
   form: ReturnType<typeof useGoalsForm>;
@@ -30,11 +32,13 @@ export default function GoalFields({
   categories,
   autoFocus,
 }: GoalFieldsProps) {
-  const isStacked = useLayout().textWidth < MIN_INLINE_TEXT_WIDTH;
+  const sheetWidth = Math.min(useWindowDimensions().width, sizes.maxSheetWidth);
   const { fontScale } = useTheme();
   const symbolWidth =
     estimateFigureWidth(useMoneyFormat().symbol) * typography.body.fontSize;
   const fieldWidth = (FIELD_WIDTH_WITHOUT_SYMBOL + symbolWidth) * fontScale;
+  const isStacked =
+    sheetWidth - ROW_INSET - fieldWidth < MIN_NAME_WIDTH * fontScale;
 
   function getFieldProps(categoryId: string | null) {
     return {
