@@ -20,21 +20,31 @@ const END_REACHED_SCREEN_COUNT = 3;
 /** A row that is added at the top must appear, not stay above the viewport. */
 const KEEP_SCROLL_OFFSET = { disabled: true };
 
+/** The header is an entry: FlashList would fill the height of a `ListHeaderComponent` with unseen rows. */
+const HEADER_ENTRY = { kind: 'header' } as const;
+
+type ListEntry = typeof HEADER_ENTRY | DayEntry;
+
 interface ExpenseListProps {
   /** In any order. */
   expenses: readonly Expense[];
   /** The month or the query. When it changes, the list returns to the top. */
   contentKey: string;
   bottomPadding: number;
-  header?: ReactElement;
+  header: ReactElement;
   footer?: ReactElement;
 }
 
-function getEntryKey(entry: DayEntry): string {
-  return entry.kind === 'day' ? `day/${entry.date}` : entry.expense.id;
+function getEntryKey(entry: ListEntry): string {
+  if (entry.kind === 'header') {
+    return entry.kind;
+  }
+  return entry.kind === 'day'
+    ? `day/${entry.date}`
+    : `expense/${entry.expense.id}`;
 }
 
-function getEntryKind(entry: DayEntry): string {
+function getEntryKind(entry: ListEntry): string {
   return entry.kind;
 }
 
@@ -48,7 +58,7 @@ export default function ExpenseList({
 }: ExpenseListProps) {
   const { contentWidth } = useLayout();
   const categories = useStyledCategories();
-  const listRef = useRef<FlashListRef<DayEntry>>(null);
+  const listRef = useRef<FlashListRef<ListEntry>>(null);
   const [openId, setOpenId] = useState<string | null>(null);
   const [entryLimit, setEntryLimit] = useState(PAGE_ENTRY_COUNT);
   const [previousKey, setPreviousKey] = useState(contentKey);
@@ -64,17 +74,20 @@ export default function ExpenseList({
 
   const categoriesById = useMemo(() => indexById(categories), [categories]);
   const entries = useMemo(
-    () => listDayEntries(expenses, entryLimit),
+    () => [HEADER_ENTRY, ...listDayEntries(expenses, entryLimit)],
     [expenses, entryLimit],
   );
 
   function extendEntries() {
-    if (entries.length === entryLimit) {
+    if (entries.length > entryLimit) {
       setEntryLimit(entryLimit + PAGE_ENTRY_COUNT);
     }
   }
 
-  function renderEntry({ item: entry }: { item: DayEntry }) {
+  function renderEntry({ item: entry }: { item: ListEntry }) {
+    if (entry.kind === 'header') {
+      return header;
+    }
     if (entry.kind === 'day') {
       return (
         <DayHeader date={entry.date} total={entry.total} width={contentWidth} />
@@ -103,7 +116,6 @@ export default function ExpenseList({
       keyExtractor={getEntryKey}
       getItemType={getEntryKind}
       drawDistance={DRAW_DISTANCE}
-      ListHeaderComponent={header}
       ListFooterComponent={footer}
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       onScroll={() => setOpenId(null)}
