@@ -89,6 +89,12 @@ describe('a statement with one purchase and one row that is not spending', () =>
       '16-01-2027,Pay,50.00,Cr.,30.00,Cr.',
     ],
     [
+      'a card that marks only payments, with a plus',
+      'Date,Description,Amount',
+      '15/01/2027,Tea,"₹ 1,204.20"',
+      '16/01/2027,Pay,+ ₹ 50.00',
+    ],
+    [
       'a card with a declined payment',
       'Type,Started Date,Completed Date,Description,Amount,Fee,Currency,State',
       'CARD_PAYMENT,2027-01-15 09:30:00,2027-01-16 04:00:00,Tea,-1204.20,0.00,EUR,COMPLETED',

@@ -2,7 +2,7 @@ import { parseAmount } from '../../../utils/amountInput';
 import type { MinorUnits } from '../../../utils/money';
 
 export type DecimalSeparator = '.' | ',';
-export type AmountSign = 'negative' | 'positive';
+export type AmountSign = 'negative' | 'positive' | 'unsigned';
 
 export interface AmountCell {
   /** The cell's text without its sign. */
@@ -20,6 +20,7 @@ const SIGNIFICANT_DIGIT_COUNT = 12;
 const PLAIN_NUMBER = /^-?\d+([.,]\d\d?)?$/;
 /** A sign before the first digit or after the last one, or accounting parentheses. */
 const NEGATIVE = /^\D*[-−–]|\d[^\d.,]*[-−–]\D*$|\(.*\d.*\)/;
+const POSITIVE = /^\D*\+|\+\D*$/;
 const SIGN_CHARACTERS = /^(\D*?)'?[-−–+]|[-−–+](?=\D*$)|[()]/g;
 const NOT_CURRENCY = /[\d\s.,'’]+/g;
 /** Credit or debit: `Cr. 5`, `5 (Dr)`, `5 C`, the German `5 H` and `5 S`. The Indian `5/-` is not a sign. */
@@ -42,12 +43,24 @@ function roundFloatNotation(text: string): string {
   return Number(rounded.toFixed(2)) === rounded ? rounded.toFixed(2) : text;
 }
 
+function readSign(cell: string): AmountSign {
+  if (NEGATIVE.test(cell)) {
+    return 'negative';
+  }
+  return POSITIVE.test(cell) ? 'positive' : 'unsigned';
+}
+
+/** Returns whether `cell` is in the group of amounts with `sign`. Positive amounts include unsigned ones. */
+export function hasSign(cell: AmountCell, sign: AmountSign): boolean {
+  return sign === 'positive' ? cell.sign !== 'negative' : cell.sign === sign;
+}
+
 export function readAmountCell(text: string): AmountCell {
   if (PLAIN_NUMBER.test(text)) {
     const isNegative = text.startsWith('-');
     return {
       magnitude: isNegative ? text.slice(1) : text,
-      sign: isNegative ? 'negative' : 'positive',
+      sign: isNegative ? 'negative' : 'unsigned',
       currency: '',
       isCredit: false,
     };
@@ -61,7 +74,7 @@ export function readAmountCell(text: string): AmountCell {
   );
   return {
     magnitude,
-    sign: NEGATIVE.test(cell) ? 'negative' : 'positive',
+    sign: readSign(cell),
     currency: magnitude.replace(NOT_CURRENCY, ''),
     isCredit: marker !== undefined && CREDIT_MARKER.test(marker),
   };

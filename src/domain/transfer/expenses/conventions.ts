@@ -7,6 +7,7 @@ import {
 } from '../dateSpellings';
 import {
   findDecimalSeparator,
+  hasSign,
   isAmbiguousNumber,
   type AmountSign,
   type DecimalSeparator,
@@ -100,15 +101,19 @@ function findDecimalStyle(rows: ExpenseRow[]): Inference<DecimalSeparator> {
 }
 
 function findSpendingSign(rows: ExpenseRow[]): Inference<AmountSign> {
-  const signedRows = rows.filter(row => NON_ZERO_DIGIT.test(row.amountText));
-  const negativeRows = signedRows.filter(
-    row => row.amountCell.sign === 'negative',
-  );
-  const positiveRows = signedRows.filter(
-    row => row.amountCell.sign === 'positive',
-  );
-  if (negativeRows.length === 0 || positiveRows.length === 0) {
-    return { value: negativeRows.length > 0 ? 'negative' : 'positive' };
+  const nonZeroRows = rows.filter(row => NON_ZERO_DIGIT.test(row.amountText));
+  const selectRows = (sign: AmountSign) =>
+    nonZeroRows.filter(row => hasSign(row.amountCell, sign));
+  const negativeRows = selectRows('negative');
+  const positiveRows = selectRows('positive');
+  if (negativeRows.length === 0) {
+    // Card statements leave purchases unsigned, and mark payments and refunds with a plus.
+    return {
+      value: selectRows('unsigned').length > 0 ? 'unsigned' : 'positive',
+    };
+  }
+  if (positiveRows.length === 0) {
+    return { value: 'negative' };
   }
   const describeRows = (group: ExpenseRow[]) =>
     `${formatCount(group.length, 'row')}, such as ${group[0]?.amountText}`;

@@ -5,7 +5,7 @@ import { getPossibleDates } from '../dateSpellings';
 import type { ImportCandidate, ImportRemark } from '../importReport';
 import { memoize } from '../memoize';
 import { findMostCommon } from '../mostCommon';
-import { parseMagnitude } from './amountCells';
+import { hasSign, parseMagnitude } from './amountCells';
 import type { FileConventions } from './conventions';
 import {
   createRowRemark,
@@ -65,7 +65,7 @@ export function createCandidateBuilder(
       return createRowRemark(rowNumber, row.note, 'The amount is zero');
     }
     const getSource = () => describeRow(rowNumber, row.note || amountText);
-    if (amountCell.sign !== spendingSign) {
+    if (!hasSign(amountCell, spendingSign)) {
       return { source: getSource(), reason: INCOME_REASON };
     }
     const categoryId = getCategoryId(row.categoryName);
