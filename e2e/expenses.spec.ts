@@ -7,6 +7,7 @@ import {
   getExpenseRows,
   openExpensesAt,
   openExpensesPage,
+  swipeRowOpen,
 } from './support/expenses';
 import { expect, test } from './support/test';
 import { dragByTouch } from './support/touch';
@@ -32,7 +33,7 @@ function getRow(page: Page, index: number) {
 }
 
 async function swipeOpen(page: Page, index: number) {
-  await dragByTouch(getRow(page, index), { deltaX: -150, deltaY: 10 });
+  await swipeRowOpen(getRow(page, index));
 }
 
 async function listStoredExpenseIds(page: Page) {

@@ -4,8 +4,8 @@ import {
   getButton,
   getExpenseRows,
   openExpensesPage,
+  swipeRowOpen,
 } from '../support/expenses';
-import { dragByTouch } from '../support/touch';
 
 type Step = string | ((page: Page) => Promise<unknown>);
 
@@ -33,8 +33,7 @@ function scrollToText(text: string): Step {
 }
 
 const tapFirstRow: Step = page => getExpenseRows(page).first().tap();
-const swipeFirstRow: Step = page =>
-  dragByTouch(getExpenseRows(page).first(), { deltaX: -160 });
+const swipeFirstRow: Step = page => swipeRowOpen(getExpenseRows(page).first());
 const tapFirstCategory: Step = page =>
   page
     .getByRole('button')
@@ -87,7 +86,9 @@ defineStates([
   {
     name: 'expenses-undo',
     hasToast: true,
-    open: createOpener(swipeFirstRow, 'Delete'),
+    open: createOpener(swipeFirstRow, 'Delete', page =>
+      getButton(page, 'Undo').waitFor(),
+    ),
   },
   { name: 'expenses-sheet-new', open: createOpener('Add expense', '+20') },
   {
