@@ -1,17 +1,16 @@
 import fc from 'fast-check';
 import {
-  isRowChecked,
+  isTaskChecked,
+  listTasks,
   toggleCheckbox,
 } from '../../../src/domain/markdown/checkboxes';
 import { parseDocument } from '../../../src/domain/markdown/parseDocument';
 
 function listCheckboxes(body: string, bodyOffset = 0) {
-  return parseDocument(body, bodyOffset).rows.flatMap(row =>
-    row.containers
-      .slice(row.continuedCount)
-      .filter(container => container.kind === 'task')
-      .map(task => ({ ...task, isChecked: isRowChecked(body, row) })),
-  );
+  return listTasks(parseDocument(body, bodyOffset).rows).map(task => ({
+    ...task,
+    isChecked: isTaskChecked(body, task),
+  }));
 }
 
 function toggleEach(body: string, bodyOffset = 0): string[] {

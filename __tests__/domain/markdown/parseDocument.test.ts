@@ -72,6 +72,18 @@ describe('blocks', () => {
     ]);
   });
 
+  it.each([
+    ['a|b\n-|-\n1|2|3', 'a b 1 2|3'],
+    ['| a | b |\r\n|-|-|\r\n| 1 | `x || y` |\r\n', 'a b 1 `x || y`'],
+    ['> a|b\n> -|-\n> |1\\|2|3\\|4|5|', 'a b 1|2 3|4|5'],
+    ['a|b\n-|-\n|1|2| |', 'a b 1 2'],
+  ])(
+    'keeps the cells of %j past the header in the last column',
+    (body, text) => {
+      expect(listBlocks(body).map(getBlockText)).toEqual([text]);
+    },
+  );
+
   it('keeps a log line that looks like a link definition', () => {
     expect(describeRows('[INFO]: started')).toEqual(['[INFO]: started']);
   });

@@ -39,6 +39,11 @@ describe('the preview', () => {
     ],
     ['| a | b |\n|---|:-:|\n| 1 | 2 |', 'a · b · 1 · 2'],
     ['(c) "a" -- +- <b>x</b> \\* &amp;', '(c) "a" -- +- <b>x</b> * &'],
+    ['[![**CI** status](ci.svg)](https://example.com) ok', 'CI status ok'],
+    ['Day | Cost\n--|--\nMon | 3', 'Day · Cost · Mon · 3'],
+    ['| `a\\|b` | c |\n|-|-|', 'a|b · c'],
+    ['**Two\nlines**', 'Two · lines'],
+    ['See [docs][1]\n\n[1]: https://example.com', 'See docs'],
     ['Run it.\n```sh\npwd\n```', 'Run it.'],
     ['```sh\n# a *b*\n```', '# a *b*'],
   ])('shows %j without Markdown markers', (body, expected) => {
@@ -88,9 +93,30 @@ describe('badges', () => {
   });
 
   it.each([
+    ['an item in indented code', 'a\n\n    - [ ] b', 0],
+    ['a number that continues a paragraph', 'a\n2. [ ] b', 0],
+    ['an item after a fence that its quote ends', '> ```\n> a\n\n- [ ] b', 1],
+    ['an item after a quoted fence in code', '```\n> ```\n- [ ] a\n```', 0],
+    ['a box on the line after its bullet', '-\n  [ ] a', 1],
+    ['an item of two paragraphs', '- [ ] a\n\n  b', 1],
+    ['lines that end in carriage returns', '- [ ] a\r- [ ] b', 2],
+  ])('counts the boxes that the viewer shows for %s', (_name, body, count) => {
+    expect(summarizeBody(body).taskCount).toBe(count);
+  });
+
+  it('counts a ticked item that starts with a nested list', () => {
+    expect(summarizeBody('- [x]\n  - [ ] a')).toMatchObject({
+      taskCount: 2,
+      doneTaskCount: 1,
+    });
+  });
+
+  it.each([
     ['```\na\n```\n~~~ ts title\nb\n~~~', 'ts'],
     ['```\na', 'code'],
     ['```inline``` code', undefined],
+    ['a\n\n    indented', 'code'],
+    ['a\n    ```js', undefined],
   ])('finds the code language of %j', (body, expected) => {
     expect(summarizeBody(body).codeLanguage).toBe(expected);
   });

@@ -31,6 +31,8 @@ const blockParser = new MarkdownIt({ maxNesting: Infinity });
 blockParser.block.ruler.before('table', 'limits', enforceLimits, {
   alt: ['paragraph', 'reference', 'blockquote', 'list'],
 });
+// HTML is text, so this rule would only cost a call for each line.
+blockParser.disable('html_block');
 blockParser.core.ruler.enableOnly(['normalize', 'block']);
 // A log line such as `[INFO]: started` would otherwise vanish as a link definition.
 blockParser.validateLink = isOpenableUrl;

@@ -61,8 +61,13 @@ function createRows(tokens: Token[], body: string, startOffset: number) {
 
   function createTable(tableTokens: Token[]): Block[] {
     const [startLine, endLine] = tableTokens[0]?.map ?? [0, 0];
-    const source = body.slice(getLineOffset(startLine), getLineOffset(endLine));
-    return createTableBlocks(tableTokens) ?? createPlainBlocks(source);
+    const start = getLineOffset(startLine);
+    const readLine = (lineIndex: number) =>
+      body.slice(getLineOffset(lineIndex), getLineOffset(lineIndex + 1));
+    return (
+      createTableBlocks(tableTokens, readLine) ??
+      createPlainBlocks(body.slice(start, getLineOffset(endLine)))
+    );
   }
 
   function readToken(token: Token, index: number) {

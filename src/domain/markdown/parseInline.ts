@@ -3,12 +3,15 @@ import type { LinkReferences } from './rows';
 
 /** Bounds the recursion of the renderer. */
 const MAX_NESTING = 20;
+const URL_OR_PATH = /[:/.#]/;
+const INLINE_MARKUP = /[*_`~[\\<&]/;
 
 const inlineParser = new MarkdownIt({ linkify: true, maxNesting: MAX_NESTING });
 // A file name such as `readme.md` is not a link.
 inlineParser.linkify.set({ fuzzyLink: false });
-// The renderer decides which URLs open, and an address is shown as typed.
-inlineParser.validateLink = () => true;
+// Code such as `handlers[name](event)` is not a link. The renderer decides which URLs open.
+inlineParser.validateLink = url => URL_OR_PATH.test(url);
+// An address is shown as typed.
 inlineParser.normalizeLinkText = url => url;
 
 /** Parses the inline Markdown of one block. Emphasis nested past `MAX_NESTING` stays source text. */
@@ -26,14 +29,23 @@ export function parseInline(
   return [text];
 }
 
-/** Returns `tokens` as they read, on one line and without markers. */
-export function getInlineText(tokens: Token[]): string {
+function joinTokenText(tokens: Token[]): string {
   return tokens
     .map(({ type, content, children }) => {
       if (type === 'softbreak' || type === 'hardbreak') {
-        return ' ';
+        return '\n';
       }
-      return children ? getInlineText(children) : content;
+      return children ? joinTokenText(children) : content;
     })
     .join('');
+}
+
+/** Returns the inline Markdown `source` without its markers. */
+export function getInlineText(
+  source: string,
+  references?: LinkReferences,
+): string {
+  return INLINE_MARKUP.test(source)
+    ? joinTokenText(parseInline(source, references))
+    : source;
 }

@@ -1,9 +1,14 @@
 import type { Env } from 'markdown-it';
 
+export interface Task {
+  kind: 'task';
+  /** The offset in the body of the character between the checkbox's brackets. */
+  markerOffset: number;
+  source: string;
+}
+
 export type ListItem =
-  | { kind: 'bullet' }
-  | { kind: 'number'; label: string }
-  | { kind: 'task'; markerOffset: number; source: string };
+  { kind: 'bullet' } | { kind: 'number'; label: string } | Task;
 
 export type Container = ListItem | { kind: 'quote' };
 

@@ -1,5 +1,3 @@
-import { truncateText } from '../notes/plainText';
-
 /** These bound the parse and layout time of one row, and the height of one native text view. */
 const MAX_SLICE_LENGTH = 4000;
 const MAX_SLICE_LINE_COUNT = 100;
@@ -8,6 +6,13 @@ interface TextSlice {
   text: string;
   /** True for a part of a line that exceeds `MAX_SLICE_LENGTH`. */
   isPartialLine: boolean;
+}
+
+/** Returns the first `maxLength` code units of `text`, or one fewer to keep a surrogate pair whole. */
+export function truncateText(text: string, maxLength: number): string {
+  return text.length <= maxLength
+    ? text
+    : text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '');
 }
 
 function sliceLongLine(line: string): TextSlice[] {

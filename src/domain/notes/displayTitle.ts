@@ -1,12 +1,17 @@
-import { getPlainText, truncateText } from './plainText';
+import { parseDocument } from '../markdown/parseDocument';
+import { readPlainLines } from '../markdown/plainLines';
+import { truncateText } from '../markdown/textSlices';
 import { MAX_NOTE_TITLE_LENGTH, type Note } from './schemas';
-import { scanLines, type SourceLine } from './sourceLines';
 
-const UNTITLED = 'Untitled';
+export const UNTITLED = 'Untitled';
+/** The number of characters in which the first line with text is looked for. */
+const PARSED_LENGTH = 1000;
 /** The length of a title taken from a line that is too long to be one. */
 const EXCERPT_LENGTH = 40;
 const LINK_OR_CELL = /\]\(|\]\[|\]:|:\/\/|www\.|\w@\w|<\w+:|\|/;
-const HEADING_UNDERLINE = /^ {0,3}(=+|-+)\s*$/;
+/** The first line that is not blank, with its terminator and the underline of a heading. */
+const FIRST_LINE =
+  /^\s*(?:#{1,6}[ \t][^\r\n]*|[^\r\n]*(?:\r?\n {0,3}(?:=+|-+)[ \t]*(?![^\r\n]))?)\r?\n?/;
 
 export interface DisplayTitle {
   /** Never empty. */
@@ -15,8 +20,6 @@ export interface DisplayTitle {
   bodyOffset: number;
   /** True if `text` comes from a line that the viewer still renders, such as a checklist item. */
   isInBody: boolean;
-  /** The start offset of the line that stands in for the title, if one does. */
-  lineStart?: number;
 }
 
 /** Returns the start of `text`, up to a word boundary if there is one. */
@@ -26,24 +29,18 @@ function createExcerpt(text: string): string {
   return `${spaceIndex > 0 ? start.slice(0, spaceIndex) : start}…`;
 }
 
-function isReplaceable({ kind, content }: SourceLine): boolean {
+/** Returns whether a title with `text` shows everything that the source `line` would. */
+function isReplaceable(line: string, text: string): boolean {
+  const document = parseDocument(line);
   return (
-    (kind === 'heading' || kind === 'paragraph') &&
-    content.length <= MAX_NOTE_TITLE_LENGTH &&
-    !LINK_OR_CELL.test(content)
+    text.length <= MAX_NOTE_TITLE_LENGTH &&
+    !LINK_OR_CELL.test(line) &&
+    document.rows.every(
+      ({ block, containers }) =>
+        containers.length === 0 && block.kind !== 'code',
+    ) &&
+    readPlainLines(document).next().value?.text === text
   );
-}
-
-function getBodyOffset(
-  body: string,
-  line: SourceLine,
-  nextLine: SourceLine | undefined,
-): number {
-  const isUnderlined =
-    line.kind === 'paragraph' &&
-    nextLine?.kind === 'rule' &&
-    HEADING_UNDERLINE.test(body.slice(nextLine.start, nextLine.end));
-  return isUnderlined ? nextLine.end : line.end;
 }
 
 /** Returns the note's title or, if that is blank, the first line of its body that has text. */
@@ -54,20 +51,20 @@ export function getDisplayTitle({
   if (title.trim() !== '') {
     return { text: title.trim(), bodyOffset: 0, isInBody: false };
   }
-  const lines = scanLines(body);
-  for (const line of lines) {
-    const text = getPlainText(line);
-    if (text === '') {
-      continue;
-    }
-    const isInBody =
-      !isReplaceable(line) || body.slice(0, line.start).trim() !== '';
-    return {
-      text: text.length > MAX_NOTE_TITLE_LENGTH ? createExcerpt(text) : text,
-      bodyOffset: isInBody ? 0 : getBodyOffset(body, line, lines.next().value),
-      isInBody,
-      lineStart: line.start,
-    };
+  const blankLength = body.length - body.trimStart().length;
+  const source = truncateText(body, blankLength + PARSED_LENGTH);
+  const text = readPlainLines(parseDocument(source)).next().value?.text;
+  if (text === undefined) {
+    return { text: UNTITLED, bodyOffset: 0, isInBody: false };
   }
-  return { text: UNTITLED, bodyOffset: 0, isInBody: false };
+  const [firstLine = ''] = FIRST_LINE.exec(source) ?? [];
+  const isWholeLine = firstLine.length < source.length || source === body;
+  if (isWholeLine && isReplaceable(firstLine, text)) {
+    return { text, bodyOffset: firstLine.length, isInBody: false };
+  }
+  return {
+    text: text.length > MAX_NOTE_TITLE_LENGTH ? createExcerpt(text) : text,
+    bodyOffset: 0,
+    isInBody: true,
+  };
 }

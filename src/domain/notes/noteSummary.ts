@@ -1,18 +1,16 @@
+import { isTaskChecked, listTasks } from '../markdown/checkboxes';
+import { parseDocument } from '../markdown/parseDocument';
+import { readPlainLines } from '../markdown/plainLines';
+import type { MarkdownDocument } from '../markdown/rows';
+import { truncateText } from '../markdown/textSlices';
 import { getDisplayTitle, type DisplayTitle } from './displayTitle';
 import { memoizeByNote } from './memoizeByNote';
-import { appendLine, getPlainText, truncateText } from './plainText';
+import { appendLine, PREVIEW_LENGTH } from './previewText';
 import type { Note } from './schemas';
-import { listFences, listTasks, scanLines } from './sourceLines';
-
-/** More characters than the widest card shows. */
-export const PREVIEW_LENGTH = 240;
-const MAX_PREVIEW_LINE_COUNT = 100;
 
 /** What a card shows of a note's text. */
 export interface NoteSummary {
   title: string;
-  /** The start offset of the body line that `title` replaces in full, if one does. */
-  titleLineStart: number | undefined;
   preview: string;
   taskCount: number;
   doneTaskCount: number;
@@ -21,51 +19,50 @@ export interface NoteSummary {
 }
 
 /** Returns what `title` leaves out of the line that it was taken from. */
-function getTitleRemainder(lineText: string, title: DisplayTitle): string {
-  return lineText === title.text
-    ? ''
-    : `…${lineText.slice(title.text.length - 1).trimStart()}`;
+function getTitleRemainder(lineText: string, title: string): string {
+  return title.endsWith('…') && lineText !== title
+    ? `…${lineText.slice(title.length - 1).trimStart()}`
+    : '';
 }
 
-/** Previews the prose of `body`, or its code if it has no prose. */
-function createPreview(body: string, title: DisplayTitle): string {
+/** Previews the prose of `document`, or its code if it has no prose. */
+function createPreview(document: MarkdownDocument, title: DisplayTitle) {
   const texts = { prose: '', code: '' };
-  let lineCount = 0;
-  for (const line of scanLines(body)) {
-    const key = line.kind === 'code' ? 'code' : 'prose';
-    const text = getPlainText(line);
-    texts[key] = appendLine(
-      texts[key],
-      line.start === title.lineStart ? getTitleRemainder(text, title) : text,
-    );
-    lineCount += 1;
-    if (
-      texts.prose.length >= PREVIEW_LENGTH ||
-      lineCount >= MAX_PREVIEW_LINE_COUNT
-    ) {
+  let isTitleLine = title.isInBody;
+  for (const { text, isCode } of readPlainLines(document)) {
+    const key = isCode ? 'code' : 'prose';
+    const line = isTitleLine ? getTitleRemainder(text, title.text) : text;
+    if (texts[key].length < PREVIEW_LENGTH) {
+      texts[key] = appendLine(texts[key], line);
+    }
+    isTitleLine = false;
+    if (texts.prose.length >= PREVIEW_LENGTH) {
       break;
     }
   }
   return truncateText(texts.prose || texts.code, PREVIEW_LENGTH);
 }
 
-function findCodeLanguage(body: string): string | undefined {
-  const fences = listFences(body);
-  return fences.length === 0
+function findCodeLanguage({ rows }: MarkdownDocument): string | undefined {
+  const blocks = rows
+    .map(row => row.block)
+    .filter(block => block.kind === 'code');
+  return blocks.length === 0
     ? undefined
-    : (fences.find(fence => fence.content !== '')?.content ?? 'code');
+    : (blocks.find(block => block.language !== '')?.language ?? 'code');
 }
 
+/** Parses the body as the viewer does, so that the two always agree. */
 function createNoteSummary(note: Note): NoteSummary {
   const title = getDisplayTitle(note);
-  const tasks = listTasks(note.body);
+  const document = parseDocument(note.body, title.bodyOffset);
+  const tasks = listTasks(document.rows);
   return {
     title: title.text,
-    titleLineStart: title.text.endsWith('…') ? undefined : title.lineStart,
-    preview: createPreview(note.body, title),
+    preview: createPreview(document, title),
     taskCount: tasks.length,
-    doneTaskCount: tasks.filter(task => task.kind === 'doneTask').length,
-    codeLanguage: findCodeLanguage(note.body),
+    doneTaskCount: tasks.filter(task => isTaskChecked(note.body, task)).length,
+    codeLanguage: findCodeLanguage(document),
   };
 }
 

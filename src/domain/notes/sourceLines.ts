@@ -1,20 +1,10 @@
-/** One line of a note's Markdown source, classified without parsing the whole note. */
+/**
+ * One line of a note's source, classified without a parse. The editor and the search read
+ * lines on each keystroke, for which `parseDocument` is too slow in a long note.
+ */
 export interface SourceLine {
-  /** A `rule` has no text: a thematic break, a heading underline or a table's delimiter row. */
-  kind:
-    | 'blank'
-    | 'rule'
-    | 'heading'
-    | 'paragraph'
-    | 'quote'
-    | 'item'
-    | 'openTask'
-    | 'doneTask'
-    | 'tableRow'
-    | 'openingFence'
-    | 'code'
-    | 'closingFence';
-  /** The line without its block markers. For an `openingFence`, the language tag. */
+  kind: 'prose' | 'openingFence' | 'code' | 'closingFence';
+  /** The line without its block markers. A fence or a rule has none. */
   content: string;
   start: number;
   /** The offset of the next line. */
@@ -27,33 +17,9 @@ type LineClassifier = (line: string) => Classification;
 const CONTAINER_MARKERS =
   /^(?:[ \t]*(?:>|(?:[-*+]|\d{1,9}[.)])(?=\s|$))){0,100}\s*/;
 const RULE = /^\s*[-*_=|:][-*_=|:\s]*$/;
-const OPENING_FENCE = /^(`{3,}(?!.*`)|~{3,})\s*(\S*)/;
-const FENCE = /```|~~~/g;
-const FENCE_OR_CHECKBOX = /```|~~~|\[[ xX]\]/g;
+const OPENING_FENCE = /^(?:`{3,}(?!.*`)|~{3,})/;
 const QUOTE_MARKERS = /^[\s>]*/;
-const HEADING_MARKER = /^#{1,6}(?:\s+|$)/;
-const CLOSING_HEADING_MARKER = /\s#+$/;
-const TASK_MARKER = /^\[([ xX])\](?:\s+|$)/;
-
-function classifyProse(markers: string, text: string): Classification {
-  const isItem = markers !== '' && !markers.endsWith('>');
-  const task = isItem ? TASK_MARKER.exec(text) : null;
-  if (task) {
-    const kind = task[1] === ' ' ? 'openTask' : 'doneTask';
-    return { kind, content: text.slice(task[0].length) };
-  }
-  const isHeading = HEADING_MARKER.test(text);
-  const content = isHeading
-    ? text.replace(HEADING_MARKER, '').replace(CLOSING_HEADING_MARKER, '')
-    : text;
-  if (markers !== '') {
-    return { kind: isItem ? 'item' : 'quote', content };
-  }
-  if (isHeading) {
-    return { kind: 'heading', content };
-  }
-  return { kind: text.startsWith('|') ? 'tableRow' : 'paragraph', content };
-}
+const HEADING_OR_TASK_MARKER = /^(?:#{1,6}|\[[ xX]\])(?:\s+|$)/;
 
 /** Returns a function that classifies consecutive lines and tracks the open code fence. */
 function createLineClassifier(): LineClassifier {
@@ -72,17 +38,11 @@ function createLineClassifier(): LineClassifier {
     if (openFence !== undefined) {
       return classifyFencedLine(line, openFence);
     }
-    if (line === '' || RULE.test(line)) {
-      return { kind: line === '' ? 'blank' : 'rule', content: '' };
-    }
-    const markers = CONTAINER_MARKERS.exec(line)?.[0] ?? '';
-    const text = line.slice(markers.length);
-    const fence = OPENING_FENCE.exec(text);
-    if (fence) {
-      openFence = fence[1];
-      return { kind: 'openingFence', content: fence[2] ?? '' };
-    }
-    return classifyProse(markers.trim(), text);
+    const text = RULE.test(line) ? '' : line.replace(CONTAINER_MARKERS, '');
+    openFence = OPENING_FENCE.exec(text)?.[0];
+    return openFence === undefined
+      ? { kind: 'prose', content: text.replace(HEADING_OR_TASK_MARKER, '') }
+      : { kind: 'openingFence', content: '' };
   };
 }
 
@@ -101,42 +61,32 @@ export function findLineStart(text: string, offset: number): number {
   return offset === 0 ? 0 : text.lastIndexOf('\n', offset - 1) + 1;
 }
 
-/** `pattern` must be global and match every fence, since skipped lines cannot open or close one. */
-function readMatchingLines(
-  body: string,
-  pattern: RegExp,
-  classifyLine = createLineClassifier(),
-): SourceLine[] {
+/** Reads only the lines that could open or close a code block. */
+function readFenceLines(body: string, classifyLine: LineClassifier) {
   const lines: SourceLine[] = [];
-  const search = new RegExp(pattern);
-  for (let match = search.exec(body); match; match = search.exec(body)) {
+  const fence = /```|~~~/g;
+  for (let match = fence.exec(body); match; match = fence.exec(body)) {
     const line = readLine(body, findLineStart(body, match.index), classifyLine);
     lines.push(line);
-    search.lastIndex = line.end;
+    fence.lastIndex = line.end;
   }
   return lines;
 }
 
 export function listFences(body: string): SourceLine[] {
-  return readMatchingLines(body, FENCE).filter(
+  return readFenceLines(body, createLineClassifier()).filter(
     ({ kind }) => kind === 'openingFence' || kind === 'closingFence',
-  );
-}
-
-export function listTasks(body: string): SourceLine[] {
-  return readMatchingLines(body, FENCE_OR_CHECKBOX).filter(
-    ({ kind }) => kind === 'openTask' || kind === 'doneTask',
   );
 }
 
 /** Yields the lines from the line start `offset` on, lazily: most callers need only a few. */
 export function* scanLines(
   body: string,
-  offset = 0,
+  offset: number,
 ): Generator<SourceLine, undefined> {
   const classifyLine = createLineClassifier();
   // Tells the classifier whether `offset` is inside a code block.
-  readMatchingLines(body.slice(0, offset), FENCE, classifyLine);
+  readFenceLines(body.slice(0, offset), classifyLine);
   let start = offset;
   while (start < body.length) {
     const line = readLine(body, start, classifyLine);

@@ -47,6 +47,24 @@ describe('the heading', () => {
       expect(screen.getByText('Passports')).toBeOnTheScreen();
     },
   );
+
+  it.each([
+    ['- [ ] Trip', 'Untitled'],
+    ['# [Trip](https://example.com)', 'Trip'],
+  ])(
+    'has one heading if the first line %j stays in the body',
+    async (body, name) => {
+      await openNote({ title: '', body }, 'Trip');
+
+      expect(screen.getByRole('heading')).toHaveTextContent(name);
+    },
+  );
+
+  it('does not call a note empty whose only line is its title', async () => {
+    await openNote({ title: '', body: 'Buy milk' }, 'Buy milk');
+
+    expect(screen.queryByText('Nothing here yet')).not.toBeOnTheScreen();
+  });
 });
 
 describe('the body', () => {

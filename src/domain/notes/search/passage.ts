@@ -1,11 +1,9 @@
 import { foldText } from '../../../utils/folding';
-import { getNoteSummary, PREVIEW_LENGTH } from '../noteSummary';
-import {
-  appendLine,
-  getPlainText,
-  MAX_PLAIN_LINE_LENGTH,
-  truncateText,
-} from '../plainText';
+import { getInlineText } from '../../markdown/parseInline';
+import { getCellsText } from '../../markdown/plainLines';
+import { truncateText } from '../../markdown/textSlices';
+import { getNoteSummary } from '../noteSummary';
+import { appendLine, PREVIEW_LENGTH } from '../previewText';
 import type { Note } from '../schemas';
 import { scanLines, type SourceLine } from '../sourceLines';
 import { findMatchRanges } from './matchRanges';
@@ -13,8 +11,21 @@ import { getSearchText } from './searchIndex';
 
 /** The most characters before the match, so that it falls on the first lines of a narrow card. */
 const CONTEXT_LENGTH = 24;
+/** Bounds the inline parse of one line. A card shows far fewer characters. */
+const MAX_PLAIN_LINE_LENGTH = 1000;
 const WINDOW_STEP = MAX_PLAIN_LINE_LENGTH / 2;
 const MAX_FOLLOWING_LINE_COUNT = 20;
+
+/** Returns the start of `line` without Markdown markers. */
+function getPlainText({ kind, content }: SourceLine): string {
+  const source = truncateText(content, MAX_PLAIN_LINE_LENGTH);
+  if (kind === 'code') {
+    return source;
+  }
+  return source.startsWith('|')
+    ? getCellsText(source.split('|'))
+    : getInlineText(source).trim();
+}
 
 /** Returns the start offset of the first body line that contains `term`. */
 function findMatchingLineStart(note: Note, term: string): number | undefined {
@@ -66,14 +77,13 @@ function trimBeforeMatch(text: string, term: string): string {
   return `…${context}${text.slice(matchStart)}`;
 }
 
-function createPassage(body: string, lineStart: number, term: string): string {
-  let passage = '';
+function createPassage(
+  firstLineText: string,
+  followingLines: Iterable<SourceLine>,
+): string {
+  let passage = firstLineText;
   let lineCount = 0;
-  for (const line of scanLines(body, lineStart)) {
-    passage =
-      lineCount === 0
-        ? trimBeforeMatch(getMatchingText(body, line, term), term)
-        : appendLine(passage, getPlainText(line));
+  for (const line of followingLines) {
     lineCount += 1;
     if (
       passage.length >= PREVIEW_LENGTH ||
@@ -81,6 +91,7 @@ function createPassage(body: string, lineStart: number, term: string): string {
     ) {
       break;
     }
+    passage = appendLine(passage, getPlainText(line));
   }
   return truncateText(passage, PREVIEW_LENGTH);
 }
@@ -93,16 +104,20 @@ export function findPassage(
   note: Note,
   terms: readonly string[],
 ): string | undefined {
-  const { title, titleLineStart } = getNoteSummary(note);
+  const { title } = getNoteSummary(note);
   const foldedTitle = foldText(title);
   const term = terms.find(term => !foldedTitle.includes(term)) ?? terms[0];
   if (term === undefined) {
     return undefined;
   }
   const lineStart = findMatchingLineStart(note, term);
-  const isTitleMatch =
-    lineStart === titleLineStart && foldedTitle.includes(term);
-  return lineStart === undefined || isTitleMatch
+  if (lineStart === undefined) {
+    return undefined;
+  }
+  const lines = scanLines(note.body, lineStart);
+  const line = lines.next().value;
+  const text = line && getMatchingText(note.body, line, term);
+  return text === undefined || text === title
     ? undefined
-    : createPassage(note.body, lineStart, term);
+    : createPassage(trimBeforeMatch(text, term), lines);
 }

@@ -42,17 +42,25 @@ export default function NoteContent({ note, onEdit }: NoteContentProps) {
         )}
         contentContainerStyle={{ paddingBottom: bottomClearance }}
         ListHeaderComponent={
-          <NoteHeading note={note} title={title.isInBody ? null : title.text} />
+          <NoteHeading
+            note={note}
+            title={title}
+            isTitleHidden={
+              title.isInBody && document.rows[0]?.block.kind === 'heading'
+            }
+          />
         }
         ListEmptyComponent={
-          <EmptyState
-            icon={PencilLine}
-            title="Nothing here yet"
-            message="Add text, a checklist or code."
-            isCompact
-          >
-            <Button label="Start writing" variant="tonal" onPress={onEdit} />
-          </EmptyState>
+          note.body.trim() === '' ? (
+            <EmptyState
+              icon={PencilLine}
+              title="Nothing here yet"
+              message="Add text, a checklist or code."
+              isCompact
+            >
+              <Button label="Start writing" variant="tonal" onPress={onEdit} />
+            </EmptyState>
+          ) : null
         }
       />
     </LinkReferencesContext>

@@ -3,6 +3,10 @@ import styled, { useTheme } from 'styled-components/native';
 import AppText from '../../../components/display/AppText';
 import ColorDot from '../../../components/display/ColorDot';
 import { useServices } from '../../../context/ServicesContext';
+import {
+  UNTITLED,
+  type DisplayTitle,
+} from '../../../domain/notes/displayTitle';
 import type { Note } from '../../../domain/notes/schemas';
 import { spacing } from '../../../theme/tokens';
 import { findRecord } from '../../../utils/records';
@@ -18,11 +22,16 @@ const EDIT_TIME_WIDTH = 172;
 
 interface NoteHeadingProps {
   note: Note;
-  /** Null if the body shows the line that stands in for the title. */
-  title: string | null;
+  title: DisplayTitle;
+  /** True if the body starts with the heading that stands in for the title. */
+  isTitleHidden: boolean;
 }
 
-export default function NoteHeading({ note, title }: NoteHeadingProps) {
+export default function NoteHeading({
+  note,
+  title,
+  isTitleHidden,
+}: NoteHeadingProps) {
   const { locale } = useServices();
   const { fontScale } = useTheme();
   const getCategoryColor = useNoteCategoryColor();
@@ -34,14 +43,15 @@ export default function NoteHeading({ note, title }: NoteHeadingProps) {
 
   return (
     <Container>
-      {title !== null && (
+      {!isTitleHidden && (
         <AppText
           role="heading"
           variant="pageTitle"
+          color={title.isInBody ? 'onSurfaceVariant' : 'onSurface'}
           maxScale={MAX_TITLE_SCALE}
           selectable
         >
-          {title}
+          {title.isInBody ? UNTITLED : title.text}
         </AppText>
       )}
       <Details>

@@ -3,11 +3,8 @@ import { use } from 'react';
 import styled, { useTheme } from 'styled-components/native';
 import Touchable from '../../../../components/controls/Touchable';
 import AppIcon from '../../../../components/display/AppIcon';
-import {
-  getInlineText,
-  parseInline,
-} from '../../../../domain/markdown/parseInline';
-import { truncateText } from '../../../../domain/notes/plainText';
+import { getInlineText } from '../../../../domain/markdown/parseInline';
+import { truncateText } from '../../../../domain/markdown/textSlices';
 import { radius, sizes } from '../../../../theme/tokens';
 import { LinkReferencesContext } from './LinkReferencesContext';
 import { CHECKBOX_SIZE } from './metrics';
@@ -27,14 +24,14 @@ export default function TaskCheckbox({
   onPress,
 }: TaskCheckboxProps) {
   const { colors } = useTheme();
-  const tokens = parseInline(
+  const label = getInlineText(
     truncateText(source, MAX_LABEL_SOURCE_LENGTH),
     use(LinkReferencesContext),
   );
   return (
     <Target
       role="checkbox"
-      label={getInlineText(tokens) || 'Empty item'}
+      label={label || 'Empty item'}
       aria-checked={isChecked}
       onPress={onPress}
     >
