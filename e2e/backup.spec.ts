@@ -3,15 +3,12 @@ import { buildAppData, buildNote } from '../test/factories';
 import version1Backup from '../test/fixtures/version1Backup.json';
 import { openApp, restartApp } from './support/app';
 import { chooseFiles, readDownload } from './support/files';
+import { getButton } from './support/locators';
 import { expect, test } from './support/test';
 
 const DATA = buildAppData({
   notes: [buildNote({ title: 'Recipes' }), buildNote({ title: 'Ideas' })],
 });
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function openSettings(page: Page) {
   return page.getByRole('tab', { name: 'Settings' }).tap();

@@ -10,16 +10,13 @@ import {
 import { readSampleText } from '../test/transferFiles';
 import { openApp, pressBackButton, restartApp } from './support/app';
 import { chooseFiles, readDownload } from './support/files';
+import { getButton } from './support/locators';
 import { expect, test } from './support/test';
 
 const STATEMENT = {
   name: 'bank.csv',
   content: readSampleText('bank-statement.csv'),
 };
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function openTransfer(page: Page) {
   await page.getByRole('tab', { name: 'Settings' }).tap();

@@ -2,12 +2,9 @@ import type { Page } from '@playwright/test';
 import version1Backup from '../../test/fixtures/version1Backup.json';
 import { defineStates } from '../screenshots/defineStates';
 import { chooseFiles } from '../support/files';
+import { getButton } from '../support/locators';
 
 const BACKUP_TEXT = JSON.stringify(version1Backup);
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function openBackupRows(page: Page) {
   await page.getByRole('tab', { name: 'Settings' }).tap();

@@ -1,5 +1,6 @@
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { AppState } from 'react-native';
+import { createFirstLaunchSettings } from '../domain/settings/firstLaunchSettings';
 import { createAppStore } from '../store/createAppStore';
 import { useServices } from './ServicesContext';
 import { StoreContext } from './StoreContext';
@@ -9,8 +10,10 @@ const CLOCK_POLL_INTERVAL_MS = 10_000;
 
 /** Creates and hydrates the store, and connects it to the clock and the app's life cycle. */
 export default function StoreProvider({ children }: PropsWithChildren) {
-  const { storage, fileSystem } = useServices();
-  const [store] = useState(() => createAppStore(storage));
+  const { storage, fileSystem, locale } = useServices();
+  const [store] = useState(() =>
+    createAppStore(storage, createFirstLaunchSettings(locale)),
+  );
 
   useEffect(() => {
     void store.getState().hydrate();

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { createInitialData } from '../domain/appData';
 import { timestampSchema } from '../domain/fieldSchemas';
 import { repairReferences } from '../domain/repairReferences';
-import { SCHEMA_VERSION } from '../domain/settings/schemas';
+import { SCHEMA_VERSION, type Settings } from '../domain/settings/schemas';
 import type { KeyValueStorage } from '../services/types';
 import {
   commitGeneration,
@@ -19,8 +19,9 @@ import { readGeneration, type StoredGeneration } from './readGeneration';
 
 async function seedStorage(
   storage: KeyValueStorage,
+  settings: Settings,
 ): Promise<StoredGeneration> {
-  const data = createInitialData();
+  const data = { ...createInitialData(), settings };
   await writeInitialData(storage, data);
   return {
     generation: FIRST_GENERATION,
@@ -58,11 +59,12 @@ async function migrateGeneration(
 /** Returns the active generation with its references repaired, after seeding or migrating it if needed. */
 export async function openStorage(
   storage: KeyValueStorage,
+  firstLaunchSettings: Settings,
 ): Promise<StoredGeneration> {
   const keys = await storage.getAllKeys();
   const activeGeneration = findActiveGeneration(keys);
   if (activeGeneration === undefined) {
-    return seedStorage(storage);
+    return seedStorage(storage, firstLaunchSettings);
   }
   let stored = await readGeneration(storage, activeGeneration, keys);
   if (stored.schemaVersion < SCHEMA_VERSION) {

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand';
 import { createInitialData } from '../domain/appData';
+import { DEFAULT_SETTINGS } from '../domain/settings/schemas';
 import type { KeyValueStorage } from '../services/types';
 import { createBudgetSlice } from './budgetSlice';
 import { createCalendarSlice } from './calendarSlice';
@@ -11,8 +12,11 @@ import { createSettingsSlice } from './settingsSlice';
 import { createStorageSlice } from './storageSlice';
 import type { AppStore, StoreState } from './types';
 
-/** Creates a store that holds the data of a first launch until `hydrate` is called. */
-export function createAppStore(storage: KeyValueStorage): AppStore {
+/** Creates a store that holds default data until `hydrate` loads `storage`, or seeds it with `firstLaunchSettings`. */
+export function createAppStore(
+  storage: KeyValueStorage,
+  firstLaunchSettings = DEFAULT_SETTINGS,
+): AppStore {
   return createStore<StoreState>((_setState, _getState, store) => ({
     ...createInitialData(),
     ...createBudgetSlice(store),
@@ -22,6 +26,6 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
     ...createNotesSlice(store),
     ...createRecurringExpensesSlice(store),
     ...createSettingsSlice(store),
-    ...createStorageSlice(store, storage),
+    ...createStorageSlice(store, storage, firstLaunchSettings),
   }));
 }

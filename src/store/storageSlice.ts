@@ -1,5 +1,6 @@
 import type { AppData } from '../domain/appData';
 import { mergeUnsavedData } from '../domain/mergeUnsavedData';
+import type { Settings } from '../domain/settings/schemas';
 import type { KeyValueStorage } from '../services/types';
 import { hasDataChanged } from '../storage/changes';
 import { LAST_EXPORT_KEY } from '../storage/keys';
@@ -41,6 +42,7 @@ export interface StorageSlice {
 export function createStorageSlice(
   { getState, getInitialState, setState, subscribe }: AppStore,
   storage: KeyValueStorage,
+  firstLaunchSettings: Settings,
 ): StorageSlice {
   let writeQueue: WriteQueue | undefined;
   let hydration: Promise<void> | undefined;
@@ -61,7 +63,7 @@ export function createStorageSlice(
 
   async function loadData(): Promise<void> {
     const lastExportedAt = await readLastExportTime(storage);
-    const stored = await openStorage(storage);
+    const stored = await openStorage(storage, firstLaunchSettings);
     const hasUnsavedData = hasDataChanged(getInitialState(), getState());
     const data = hasUnsavedData
       ? mergeUnsavedData(stored.data, getState())

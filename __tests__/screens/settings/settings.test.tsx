@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Appearance } from 'react-native';
 import { buildExpense, buildSettings } from '../../../test/factories';
+import { createFakeServices } from '../../../test/fakes/fakeServices';
 import {
   readStoredData,
   relaunchApp,
@@ -64,6 +65,14 @@ describe('currency', () => {
     expect(
       screen.getByRole('button', { name: 'Lunch, Food, €45.50' }),
     ).toBeOnTheScreen();
+  });
+
+  it('starts with the currency of the device region', async () => {
+    const services = { ...createFakeServices(), locale: 'de-DE' };
+
+    await renderApp({ services });
+
+    expect((await readStoredData(services)).settings.currencySymbol).toBe('€');
   });
 
   it('relabels the sample with one tap', async () => {

@@ -96,7 +96,7 @@ const OTHER_CURRENCIES: readonly Currency[] = [
   { code: 'XOF', symbol: 'CFA', name: 'West African CFA franc' },
 ];
 
-const CURRENCIES = [...COMMON_CURRENCIES, ...OTHER_CURRENCIES];
+export const CURRENCIES = [...COMMON_CURRENCIES, ...OTHER_CURRENCIES];
 
 /** Returns the currencies whose name, code or symbol matches `query`, common ones first. */
 export function searchCurrencies(query: string): Currency[] {
