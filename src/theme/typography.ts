@@ -57,6 +57,9 @@ const typeStyles = {
   code: { font: 'code', fontSize: 13, lineHeight: 21 },
 } satisfies Record<string, TypeStyle>;
 
+/** Caps the font scale of titles and buttons that do not scroll, to leave room for the content. */
+export const MAX_CHROME_SCALE = 1.4;
+
 export type TextVariant = keyof typeof typeStyles;
 
 export const typography: Record<TextVariant, TypeStyle> = typeStyles;

@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import type { ColorToken } from '../../theme/palettes';
 import { radius, sizes, spacing } from '../../theme/tokens';
+import { MAX_CHROME_SCALE } from '../../theme/typography';
 import AppIcon from '../display/AppIcon';
 import AppText from '../display/AppText';
 import type { StyleableProps } from '../styleable';
@@ -59,6 +60,7 @@ export default function Button({
       <Label
         variant={isCompact ? 'control' : 'itemTitle'}
         font="semibold"
+        maxScale={MAX_CHROME_SCALE}
         color={content}
         align="center"
       >

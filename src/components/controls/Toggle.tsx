@@ -17,12 +17,19 @@ const THUMB_STYLE = {
 
 interface ToggleProps {
   label: string;
+  /** The accessible name, if `label` alone is ambiguous. */
+  accessibilityLabel?: string;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 }
 
 /** A switch whose label is part of the touch target. */
-export default function Toggle({ label, isOn, onChange }: ToggleProps) {
+export default function Toggle({
+  label,
+  accessibilityLabel = label,
+  isOn,
+  onChange,
+}: ToggleProps) {
   const { colors } = useTheme();
   const thumbColor = isOn ? colors.onPrimary : colors.onSurfaceVariant;
   const thumbPosition = useAnimatedStyle(() => ({
@@ -37,7 +44,7 @@ export default function Toggle({ label, isOn, onChange }: ToggleProps) {
   return (
     <Target
       role="switch"
-      label={label}
+      label={accessibilityLabel}
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
     >

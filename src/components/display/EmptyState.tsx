@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren } from 'react';
 import styled, { useTheme } from 'styled-components/native';
 import { spacing } from '../../theme/tokens';
+import { useLayout } from '../../theme/useLayout';
 import RingMark from '../rings/RingMark';
 import AppIcon from './AppIcon';
 import AppText from './AppText';
@@ -26,12 +27,13 @@ export default function EmptyState({
   children,
 }: PropsWithChildren<EmptyStateProps>) {
   const { colors } = useTheme();
+  const hasSmallMark = useLayout().isSingleColumn || isCompact;
   return (
     <Container>
-      <RingMark size={isCompact ? COMPACT_MARK_SIZE : MARK_SIZE}>
+      <RingMark size={hasSmallMark ? COMPACT_MARK_SIZE : MARK_SIZE}>
         <AppIcon
           icon={icon}
-          size={isCompact ? 'large' : 'hero'}
+          size={hasSmallMark ? 'large' : 'hero'}
           color={colors.onSurface}
         />
       </RingMark>

@@ -1,9 +1,8 @@
 import type { PropsWithChildren } from 'react';
 import styled from 'styled-components/native';
 import { PAGE_GUTTER, spacing } from '../../theme/tokens';
+import { MAX_CHROME_SCALE } from '../../theme/typography';
 import AppText from '../display/AppText';
-
-const MAX_TITLE_SCALE = 1.3;
 
 /** The title of a main page. `children` are its actions, which wrap below it when needed. */
 export default function PageHeader({
@@ -12,7 +11,7 @@ export default function PageHeader({
 }: PropsWithChildren<{ title: string }>) {
   return (
     <Bar>
-      <Title role="heading" variant="pageTitle" maxScale={MAX_TITLE_SCALE}>
+      <Title role="heading" variant="pageTitle" maxScale={MAX_CHROME_SCALE}>
         {title}
       </Title>
       <Actions>{children}</Actions>

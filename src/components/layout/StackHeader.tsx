@@ -3,10 +3,9 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { PropsWithChildren } from 'react';
 import styled from 'styled-components/native';
 import { spacing } from '../../theme/tokens';
+import { MAX_CHROME_SCALE } from '../../theme/typography';
 import IconButton from '../controls/IconButton';
 import AppText from '../display/AppText';
-
-const MAX_TITLE_SCALE = 1.3;
 
 /** The header of a pushed screen: Back, an optional title, and `children` as its actions. */
 export default function StackHeader({
@@ -27,7 +26,7 @@ export default function StackHeader({
           role="heading"
           variant="section"
           numberOfLines={2}
-          maxScale={MAX_TITLE_SCALE}
+          maxScale={MAX_CHROME_SCALE}
         >
           {title}
         </Title>

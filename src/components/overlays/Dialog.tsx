@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { Keyboard, ScrollView } from 'react-native';
 import styled from 'styled-components/native';
 import { spacing } from '../../theme/tokens';
+import { MAX_CHROME_SCALE } from '../../theme/typography';
 import Button from '../controls/Button';
 import AppText from '../display/AppText';
 import ButtonRow from '../layout/ButtonRow';
@@ -38,7 +39,7 @@ export default function Dialog({ options, onAnswer }: DialogProps) {
         contentContainerStyle={BODY_STYLE}
         alwaysBounceVertical={false}
       >
-        <AppText role="heading" variant="section">
+        <AppText role="heading" variant="section" maxScale={MAX_CHROME_SCALE}>
           {title}
         </AppText>
         {message !== undefined && (

@@ -151,5 +151,5 @@ const Panel = styled.View<{ $isClosing: boolean }>`
 
 const FixedArea = styled.View`
   gap: ${spacing.sm}px;
-  padding: ${spacing.xs}px ${spacing.xl}px ${spacing.md}px;
+  padding: ${spacing.md}px ${spacing.xl}px;
 `;

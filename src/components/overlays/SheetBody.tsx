@@ -52,5 +52,5 @@ export default function SheetBody({ children }: PropsWithChildren) {
 
 const Content = styled.View`
   gap: ${spacing.lg}px;
-  padding: ${spacing.xs}px ${spacing.xl}px ${spacing.lg}px;
+  padding: ${spacing.xs}px ${spacing.xl}px ${spacing.sm}px;
 `;

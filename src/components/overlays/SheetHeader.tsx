@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import styled from 'styled-components/native';
 import { opacities, radius, spacing } from '../../theme/tokens';
+import { MAX_CHROME_SCALE } from '../../theme/typography';
 import IconButton from '../controls/IconButton';
 import AppText from '../display/AppText';
 
@@ -9,7 +10,6 @@ const HANDLE_WIDTH = 36;
 /** Less than the 5 pt at which ActionSheet's own idle pan gesture would take the touch. */
 const DRAG_ACTIVATION_DISTANCE = 4;
 const DRAG_CLOSE_DISTANCE = 40;
-const MAX_TITLE_SCALE = 1.3;
 
 interface SheetHeaderProps {
   title: string;
@@ -35,7 +35,7 @@ export default function SheetHeader({ title, onClose }: SheetHeaderProps) {
             role="heading"
             variant="section"
             numberOfLines={2}
-            maxScale={MAX_TITLE_SCALE}
+            maxScale={MAX_CHROME_SCALE}
           >
             {title}
           </Title>
