@@ -8,14 +8,11 @@ import {
   type OpenAppOptions,
 } from './support/app';
 import { readDownload } from './support/files';
+import { getButton } from './support/locators';
 import { expect, test } from './support/test';
 import { dragByTouch } from './support/touch';
 
 const NOTE_TITLE = 'Packing list';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function openNote(
   page: Page,

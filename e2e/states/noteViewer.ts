@@ -2,10 +2,7 @@ import type { Page } from '@playwright/test';
 import type { AppData } from '../../src/domain/appData';
 import { getDisplayTitle } from '../../src/domain/notes/displayTitle';
 import { defineStates } from '../screenshots/defineStates';
-
-function tapButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
+import { getButton } from '../support/locators';
 
 /** Opens the first note whose body matches `bodyPattern`. */
 async function openNote(page: Page, { notes }: AppData, bodyPattern: RegExp) {
@@ -15,8 +12,8 @@ async function openNote(page: Page, { notes }: AppData, bodyPattern: RegExp) {
   }
   const title = getDisplayTitle(note).text;
   await page.getByLabel('Search notes').fill(title);
-  await tapButton(page, title);
-  await page.getByRole('button', { name: 'Share' }).waitFor();
+  await getButton(page, title).tap();
+  await getButton(page, 'Share').waitFor();
 }
 
 defineStates([
@@ -42,7 +39,7 @@ defineStates([
     hasToast: true,
     open: async (page, data) => {
       await openNote(page, data, /```/);
-      await tapButton(page, 'Copy');
+      await getButton(page, 'Copy').tap();
       await page.getByText('Copied').waitFor();
     },
   },
@@ -50,7 +47,7 @@ defineStates([
     name: 'viewer-delete',
     open: async (page, data) => {
       await openNote(page, data, /```/);
-      await tapButton(page, 'Delete');
+      await getButton(page, 'Delete').tap();
       await page.getByText('Delete this note?').waitFor();
     },
   },

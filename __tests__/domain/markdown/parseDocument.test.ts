@@ -84,6 +84,14 @@ describe('blocks', () => {
     },
   );
 
+  it('reads dashes as an underline only under a single line', () => {
+    expect(listBlocks('A\n---\none\ntwo\n---')).toEqual([
+      { kind: 'heading', level: 2, source: 'A' },
+      { kind: 'paragraph', source: 'one\ntwo' },
+      { kind: 'rule' },
+    ]);
+  });
+
   it('keeps a log line that looks like a link definition', () => {
     expect(describeRows('[INFO]: started')).toEqual(['[INFO]: started']);
   });

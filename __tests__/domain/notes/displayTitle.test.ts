@@ -1,3 +1,6 @@
+import fc from 'fast-check';
+import { parseDocument } from '../../../src/domain/markdown/parseDocument';
+import { readPlainLines } from '../../../src/domain/markdown/plainLines';
 import { getDisplayTitle } from '../../../src/domain/notes/displayTitle';
 
 function splitBody(body: string) {
@@ -50,4 +53,30 @@ it.each([
 
 it.each(['', ' \n', '---', '- [ ] '])('titles %j "Untitled"', body => {
   expect(splitBody(body)).toEqual(['Untitled', body]);
+});
+
+it('shows every word of an untitled note once, in the title or the body', () => {
+  const parts = fc.constantFrom(
+    ...['WORD', 'WORD', ' ', '\n', '\r\n', '\r', '    ', '# ', '- ', '> '],
+    ...['**', '`', '\n===', '\n---', '|', '\n-|-\n'],
+  );
+  const listWords = (text: string) => text.match(/w\d+w/g);
+  fc.assert(
+    fc.property(fc.array(parts, { maxLength: 12 }), bodyParts => {
+      const body = bodyParts
+        .map((part, index) => part.replace('WORD', `w${index}w`))
+        .join('');
+      fc.pre(!body.includes('```'));
+
+      const { text, bodyOffset, isInBody } = getDisplayTitle({
+        title: '',
+        body,
+      });
+      const lines = [...readPlainLines(parseDocument(body, bodyOffset))];
+      const shownText = [isInBody ? '' : text, ...lines.map(line => line.text)];
+
+      expect(listWords(shownText.join(' '))).toEqual(listWords(body));
+    }),
+    { seed: 20270110, numRuns: 1000 },
+  );
 });

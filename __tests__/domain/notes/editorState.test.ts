@@ -15,7 +15,7 @@ function changeTitle(text: string): EditorAction {
   return { type: 'changeTitle', text, timeMs: 0 };
 }
 
-function select(start: number, end = start): EditorAction {
+function selectRange(start: number, end = start): EditorAction {
   return { type: 'select', selection: { start, end } };
 }
 
@@ -36,7 +36,9 @@ describe('selection', () => {
   });
 
   it('ignores the cursor that the input reports for an Enter that continued a list', () => {
-    expect(applyActions('- a', changeBody('- a\n'), select(4))).toMatchObject({
+    expect(
+      applyActions('- a', changeBody('- a\n'), selectRange(4)),
+    ).toMatchObject({
       text: '- a\n- ',
       selection: { start: 6, end: 6 },
       isSelectionControlled: true,
@@ -45,7 +47,7 @@ describe('selection', () => {
 
   it('releases the selection when the user moves the cursor', () => {
     expect(
-      applyActions('- a', changeBody('- a\n'), select(6), select(4)),
+      applyActions('- a', changeBody('- a\n'), selectRange(6), selectRange(4)),
     ).toMatchObject({
       selection: { start: 4, end: 4 },
       isSelectionControlled: false,
@@ -53,7 +55,7 @@ describe('selection', () => {
   });
 
   it('orders a backward selection and bounds it by the text', () => {
-    expect(applyActions('abc', select(9, 1)).selection).toEqual({
+    expect(applyActions('abc', selectRange(9, 1)).selection).toEqual({
       start: 1,
       end: 3,
     });
@@ -83,7 +85,7 @@ describe('undo and redo', () => {
 
   it('restores the selection with the text', () => {
     expect(
-      applyActions('abc', select(1, 3), changeBody('a'), UNDO),
+      applyActions('abc', selectRange(1, 3), changeBody('a'), UNDO),
     ).toMatchObject({
       text: 'abc',
       selection: { start: 1, end: 3 },

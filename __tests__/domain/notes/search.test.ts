@@ -79,6 +79,7 @@ describe('passages', () => {
     ['ßßß\n```\nx = a * b * c_d\n```', 'c_d', 'x = a * b * c_d'],
     ['[Docs](https://example.com)', 'example', '[Docs](https://example.com)'],
     ['Trip notes\nBy train', 'trip train', 'By train'],
+    ['## Day one ##\n| Tram | 3 |', 'day', 'Day one · Tram · 3'],
     ['Passports', 'trip', undefined],
   ])('shows the text around the match in case %#', (body, query, expected) => {
     const note = buildNote({ title: 'Trip', body });

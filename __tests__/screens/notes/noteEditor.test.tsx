@@ -253,7 +253,7 @@ describe('with little height above the keyboard', () => {
     useKeyboardStateMock.mockImplementation(defaultImplementation),
   );
 
-  it('gives the room of the title to the body and offers to hide the keyboard', async () => {
+  it('hides the title above a tall keyboard and offers to hide the keyboard', async () => {
     await openNewNote();
     useKeyboardStateMock.mockImplementation(selector =>
       selector?.({

@@ -70,14 +70,22 @@ function createRows(tokens: Token[], body: string, startOffset: number) {
     );
   }
 
+  function addText(source: string, parent: Token | undefined) {
+    if (parent?.type !== 'heading_open') {
+      builder.addBlocks(createTextBlocks(source));
+    } else if (source.includes('\n')) {
+      // Dashes under several lines, as in a pasted log, are a separator and not a heading's underline.
+      builder.addBlocks(createTextBlocks(source));
+      builder.addBlocks([{ kind: 'rule' }]);
+    } else {
+      builder.addBlocks(createTextBlocks(source, Number(parent.tag[1])));
+    }
+  }
+
   function readToken(token: Token, index: number) {
     switch (token.type) {
-      case 'inline': {
-        const parent = tokens[index - 1];
-        const level =
-          parent?.type === 'heading_open' ? Number(parent.tag[1]) : undefined;
-        return builder.addBlocks(createTextBlocks(token.content, level));
-      }
+      case 'inline':
+        return addText(token.content, tokens[index - 1]);
       case 'list_item_open':
         return builder.openContainer(createItem(index));
       case 'blockquote_open':

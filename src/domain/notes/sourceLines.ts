@@ -19,7 +19,7 @@ const CONTAINER_MARKERS =
 const RULE = /^\s*[-*_=|:][-*_=|:\s]*$/;
 const OPENING_FENCE = /^(?:`{3,}(?!.*`)|~{3,})/;
 const QUOTE_MARKERS = /^[\s>]*/;
-const HEADING_OR_TASK_MARKER = /^(?:#{1,6}|\[[ xX]\])(?:\s+|$)/;
+const HEADING_OR_TASK_MARKERS = /^(?:#{1,6}|\[[ xX]\])(?:\s+|$)|\s#+$/g;
 
 /** Returns a function that classifies consecutive lines and tracks the open code fence. */
 function createLineClassifier(): LineClassifier {
@@ -41,7 +41,7 @@ function createLineClassifier(): LineClassifier {
     const text = RULE.test(line) ? '' : line.replace(CONTAINER_MARKERS, '');
     openFence = OPENING_FENCE.exec(text)?.[0];
     return openFence === undefined
-      ? { kind: 'prose', content: text.replace(HEADING_OR_TASK_MARKER, '') }
+      ? { kind: 'prose', content: text.replace(HEADING_OR_TASK_MARKERS, '') }
       : { kind: 'openingFence', content: '' };
   };
 }

@@ -10,13 +10,13 @@ import type { StoreState } from '../../store/types';
 export function useFocusedStore<T>(selector: (state: StoreState) => T): T {
   const store = useStoreApi();
   const navigation = useNavigation();
-  const heldStateRef = useRef(store.getState());
+  const snapshotRef = useRef(store.getState());
 
   const subscribe = useCallback(
     (onChange: () => void) => {
       function refreshState() {
         if (navigation.isFocused()) {
-          heldStateRef.current = store.getState();
+          snapshotRef.current = store.getState();
           onChange();
         }
       }
@@ -34,5 +34,5 @@ export function useFocusedStore<T>(selector: (state: StoreState) => T): T {
     [store, navigation],
   );
 
-  return useSyncExternalStore(subscribe, () => selector(heldStateRef.current));
+  return useSyncExternalStore(subscribe, () => selector(snapshotRef.current));
 }

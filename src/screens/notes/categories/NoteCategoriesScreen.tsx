@@ -1,13 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
-import { Fragment } from 'react';
 import Button from '../../../components/controls/Button';
 import IconButton from '../../../components/controls/IconButton';
 import ListRow from '../../../components/controls/ListRow';
 import ColorDot from '../../../components/display/ColorDot';
 import EmptyState from '../../../components/display/EmptyState';
-import Divider from '../../../components/layout/Divider';
-import RowGroup from '../../../components/layout/RowGroup';
+import DividedGroup from '../../../components/layout/DividedGroup';
 import Screen from '../../../components/layout/Screen';
 import ScrollBody from '../../../components/layout/ScrollBody';
 import StackHeader from '../../../components/layout/StackHeader';
@@ -42,25 +40,23 @@ export default function NoteCategoriesScreen() {
       </StackHeader>
       <ScrollBody>
         {hasCategories ? (
-          <RowGroup>
-            {categories.map((category, index) => (
-              <Fragment key={category.id}>
-                {index > 0 && <Divider />}
-                <ListRow
-                  title={category.name}
-                  value={formatCount(
-                    notesByCategoryId.get(category.id)?.length ?? 0,
-                    'note',
-                  )}
-                  leading={<ColorDot color={getColor(category.colour)} />}
-                  hasChevron
-                  onPress={() =>
-                    openSheet(<NoteCategorySheet category={category} />)
-                  }
-                />
-              </Fragment>
+          <DividedGroup>
+            {categories.map(category => (
+              <ListRow
+                key={category.id}
+                title={category.name}
+                value={formatCount(
+                  notesByCategoryId.get(category.id)?.length ?? 0,
+                  'note',
+                )}
+                leading={<ColorDot color={getColor(category.colour)} />}
+                hasChevron
+                onPress={() =>
+                  openSheet(<NoteCategorySheet category={category} />)
+                }
+              />
             ))}
-          </RowGroup>
+          </DividedGroup>
         ) : (
           <EmptyState
             icon={Tag}

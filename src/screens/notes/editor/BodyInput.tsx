@@ -34,14 +34,14 @@ export default function BodyInput({
   onFocusChange,
 }: BodyInputProps) {
   // iOS scrolls to the cursor when the selection is set, but not when the keyboard shrinks the input.
-  const revealCursor = useEffectEvent(() => {
+  const scrollToCursor = useEffectEvent(() => {
     if (ref.current?.isFocused()) {
       ref.current.setSelection(body.selection.start, body.selection.end);
     }
   });
   useEffect(() => {
     const subscription = KeyboardEvents.addListener('keyboardDidShow', () =>
-      revealCursor(),
+      scrollToCursor(),
     );
     return () => subscription.remove();
   }, []);

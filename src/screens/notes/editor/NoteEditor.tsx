@@ -21,11 +21,11 @@ import LengthLimitNotice from './LengthLimitNotice';
 import NoteDetails from './NoteDetails';
 import { useNoteEditor } from './useNoteEditor';
 
-/** With less height above the keyboard, in unscaled points, the body needs the room of the title. */
+/** With less height above the keyboard, in unscaled points, the title and category are hidden. */
 const MIN_HEIGHT_WITH_DETAILS = 400;
 const FILL: ViewStyle = { flex: 1 };
 
-function useIsKeyboardCrowding(): boolean {
+function useIsViewportShort(): boolean {
   const { height } = useWindowDimensions();
   const { fontScale } = useTheme();
   return useKeyboardState(
@@ -48,7 +48,7 @@ export default function NoteEditor({ noteId }: { noteId: string | undefined }) {
   const { bottom } = useSafeAreaInsets();
   const bodyRef = useRef<TextInputInstance>(null);
   const [isBodyFocused, setIsBodyFocused] = useState(false);
-  const areDetailsHidden = useIsKeyboardCrowding() && isBodyFocused;
+  const areDetailsHidden = useIsViewportShort() && isBodyFocused;
   const activeFormats = useMemo(
     () => listActiveFormats(present.body),
     [present.body],

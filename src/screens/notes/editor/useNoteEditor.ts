@@ -11,7 +11,7 @@ import { getCurrentTimestamp } from '../../../utils/dates';
 import { findRecord } from '../../../utils/records';
 import { useAutosave } from './useAutosave';
 
-function openNote(state: StoreState, noteId: string | undefined) {
+function getInitialNote(state: StoreState, noteId: string | undefined) {
   const storedNote = findRecord(state.notes, noteId);
   const filter = resolveNoteFilter(state.noteFilter, state.noteCategories);
   return {
@@ -24,7 +24,7 @@ function openNote(state: StoreState, noteId: string | undefined) {
 export function useNoteEditor(noteId: string | undefined) {
   const store = useStoreApi();
   const [{ initialNote, isNew }] = useState(() =>
-    openNote(store.getState(), noteId),
+    getInitialNote(store.getState(), noteId),
   );
   const [state, dispatch] = useReducer(
     reduceEditorState,

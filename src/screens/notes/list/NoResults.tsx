@@ -20,7 +20,7 @@ interface NoResultsProps {
   onClearSearch: () => void;
 }
 
-/** Explains why the search or the selected chip leaves no notes, and offers the way on. */
+/** Explains why the search or the selected chip leaves no notes, and offers the next action. */
 export default function NoResults({
   filter,
   isSearching,

@@ -1,7 +1,7 @@
 import Star from 'lucide-react-native/icons/star';
 import StarOff from 'lucide-react-native/icons/star-off';
 import Tag from 'lucide-react-native/icons/tag';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import ListRow from '../../../components/controls/ListRow';
 import Divider from '../../../components/layout/Divider';
 import RowGroup from '../../../components/layout/RowGroup';
@@ -60,7 +60,7 @@ export default function NoteActionsSheet({ note }: { note: Note }) {
         <Divider />
         <ListRow
           title="Delete"
-          icon={Trash}
+          icon={Trash2}
           isDestructive
           onPress={requestRemoval}
         />

@@ -34,7 +34,7 @@ function NoteList({ notes, filter, terms }: NoteListProps) {
   const isGrid = layout === 'grid' && !isSingleColumn;
   const isCompact = layout === 'compact';
   const previewLineCount = isGrid || isSingleColumn ? 4 : 2;
-  // A tile brings half of the gap to its neighbours as its own margin.
+  // A tile's margin is half of the gap between tiles.
   const itemMargin = isCompact ? 0 : CARD_GAP / 2;
 
   useLayoutEffect(() => {

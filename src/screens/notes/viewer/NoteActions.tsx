@@ -42,7 +42,7 @@ export default function NoteActions({
         label="Share"
         icon={Share2}
         isDisabled={isSharing}
-        onPress={() => void shareNote(note)}
+        onPress={() => shareNote(note)}
       />
       <IconButton
         label="Delete"

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useExclusiveTask } from '../../../components/controls/useExclusiveTask';
 import { useOverlays } from '../../../components/overlays/OverlayContext';
 import { useServices } from '../../../context/ServicesContext';
 import { formatNoteAsMarkdown } from '../../../domain/markdown/shareText';
@@ -10,10 +10,9 @@ import { toSafeFileName } from '../../../utils/fileNames';
 export function useShareNote() {
   const { fileSystem, shareSheet } = useServices();
   const { showErrorToast } = useOverlays();
-  const [isSharing, setIsSharing] = useState(false);
+  const { runningKind, startTask } = useExclusiveTask<'share'>();
 
-  async function shareNote(note: Note) {
-    setIsSharing(true);
+  async function shareFile(note: Note) {
     try {
       const path = await fileSystem.writeTemporaryFile(
         `${toSafeFileName(getDisplayTitle(note).text, 'Note')}.md`,
@@ -23,8 +22,10 @@ export function useShareNote() {
     } catch {
       showErrorToast("This note couldn't be shared. Try again.");
     }
-    setIsSharing(false);
   }
 
-  return { shareNote, isSharing };
+  return {
+    shareNote: (note: Note) => startTask('share', () => shareFile(note)),
+    isSharing: runningKind !== undefined,
+  };
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Text } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
-/** Stands for an image, which is never loaded. `children` are its alternative text. */
+/** Replaces an image, which is never loaded. `children` are its alternative text. */
 export default function ImagePlaceholder({
   children,
 }: {

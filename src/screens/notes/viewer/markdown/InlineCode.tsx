@@ -10,6 +10,7 @@ interface InlineCodeProps {
   isInHeading: boolean;
 }
 
+/** Nested text has no padding or corner radius on a phone, and padding with spaces would be copied with the code. */
 export default function InlineCode({ code, isInHeading }: InlineCodeProps) {
   const { colors } = useTheme();
   return (
