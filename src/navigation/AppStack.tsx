@@ -20,6 +20,9 @@ import type { StackRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+/** For screens with sideways drags of their own: iOS would treat any of them as Back. */
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+
 export default function AppStack() {
   const { dismissUndoToast } = useOverlays();
   const dataRevision = useAppStore(state => state.dataRevision);
@@ -32,10 +35,18 @@ export default function AppStack() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Pages" component={PageTabs} />
         <Stack.Screen name="NoteViewer" component={NoteViewerScreen} />
-        <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
+        <Stack.Screen
+          name="NoteEditor"
+          component={NoteEditorScreen}
+          options={EDGE_SWIPE_ONLY}
+        />
         <Stack.Screen name="NoteCategories" component={NoteCategoriesScreen} />
         <Stack.Screen name="BudgetCategory" component={BudgetCategoryScreen} />
-        <Stack.Screen name="ExpenseSearch" component={ExpenseSearchScreen} />
+        <Stack.Screen
+          name="ExpenseSearch"
+          component={ExpenseSearchScreen}
+          options={EDGE_SWIPE_ONLY}
+        />
         <Stack.Screen
           name="ExpenseInsights"
           component={ExpenseInsightsScreen}

@@ -48,6 +48,7 @@ export default function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             onPress={() => onChange(segment.value)}
             $isStacked={isStacked}
+            $hasIcon={hasIcons}
           >
             <Thumb $isSelected={isSelected}>
               {segment.icon ? (
@@ -71,14 +72,15 @@ const Track = styled.View<{ $isStacked: boolean }>`
   background-color: ${({ theme }) => theme.colors.surfaceHigh};
 `;
 
-const Target = styled(Touchable)<{ $isStacked: boolean }>`
-  flex-grow: 1;
+// Yoga stretches a content-sized parent around a growing child, so icon segments do not grow.
+const Target = styled(Touchable)<{ $isStacked: boolean; $hasIcon: boolean }>`
+  flex-grow: ${({ $isStacked, $hasIcon }) => ($isStacked || $hasIcon ? 0 : 1)};
   flex-basis: ${({ $isStacked }) => ($isStacked ? 'auto' : `${sizes.touchTarget}px`)};
   padding: ${spacing.xs}px;
 `;
 
 const Thumb = styled.View<{ $isSelected: boolean }>`
-  flex-grow: 1;
+  min-height: ${sizes.touchTarget - 2 * spacing.xs}px;
   align-items: center;
   justify-content: center;
   border-radius: ${radius.sheet}px;

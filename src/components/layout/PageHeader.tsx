@@ -1,17 +1,27 @@
 import type { PropsWithChildren } from 'react';
 import styled from 'styled-components/native';
-import { PAGE_GUTTER, spacing } from '../../theme/tokens';
+import { PAGE_GUTTER, sizes, spacing } from '../../theme/tokens';
 import { MAX_CHROME_SCALE } from '../../theme/typography';
+import { useLayout } from '../../theme/useLayout';
 import AppText from '../display/AppText';
 
-/** The title of a main page. `children` are its actions, which wrap below it when needed. */
+/** The widths of the longest title, at a font scale of 1, and of three actions. */
+const TITLE_WIDTH = 140;
+const ACTIONS_WIDTH = 3 * sizes.touchTarget;
+
+/** The title of a main page. `children` are its actions. */
 export default function PageHeader({
   title,
   children,
 }: PropsWithChildren<{ title: string }>) {
+  const fittingScale = (useLayout().contentWidth - ACTIONS_WIDTH) / TITLE_WIDTH;
   return (
     <Bar>
-      <Title role="heading" variant="pageTitle" maxScale={MAX_CHROME_SCALE}>
+      <Title
+        role="heading"
+        variant="pageTitle"
+        maxScale={Math.min(fittingScale, MAX_CHROME_SCALE)}
+      >
         {title}
       </Title>
       <Actions>{children}</Actions>

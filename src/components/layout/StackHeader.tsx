@@ -48,6 +48,7 @@ const Title = styled(AppText)`
 
 const Actions = styled.View`
   flex-grow: 1;
+  flex-shrink: 1;
   flex-direction: row;
   align-items: center;
   justify-content: flex-end;

@@ -28,7 +28,7 @@ export default function DialogFrame(panelProps: ViewProps) {
       }}
     >
       <Reveal style={REVEAL_STYLE}>
-        <Panel {...panelProps} />
+        <Panel collapsable={false} {...panelProps} />
       </Reveal>
     </Scrim>
   );

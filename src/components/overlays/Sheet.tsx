@@ -120,6 +120,7 @@ export default function Sheet({
         }}
       >
         <Panel
+          collapsable={false}
           role="dialog"
           aria-label={title}
           onAccessibilityEscape={requestClose}
