@@ -80,7 +80,7 @@ const Target = styled(Touchable)<{ $isStacked: boolean; $hasIcon: boolean }>`
 `;
 
 const Thumb = styled.View<{ $isSelected: boolean }>`
-  min-height: ${sizes.touchTarget - 2 * spacing.xs}px;
+  flex-grow: 1;
   align-items: center;
   justify-content: center;
   border-radius: ${radius.sheet}px;

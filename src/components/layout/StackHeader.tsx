@@ -31,7 +31,7 @@ export default function StackHeader({
           {title}
         </Title>
       )}
-      <Actions>{children}</Actions>
+      <Actions $hasTitle={title !== undefined}>{children}</Actions>
     </Bar>
   );
 }
@@ -46,9 +46,10 @@ const Title = styled(AppText)`
   flex-shrink: 1;
 `;
 
-const Actions = styled.View`
+// Beside a title the actions are icons, which keep their size; without one they may fill the bar.
+const Actions = styled.View<{ $hasTitle: boolean }>`
   flex-grow: 1;
-  flex-shrink: 1;
+  flex-shrink: ${({ $hasTitle }) => ($hasTitle ? 0 : 1)};
   flex-direction: row;
   align-items: center;
   justify-content: flex-end;

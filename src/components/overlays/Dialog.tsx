@@ -10,8 +10,6 @@ import DialogFrame from './DialogFrame';
 import type { DialogOptions } from './overlayStore';
 import { useHardwareBack } from './useHardwareBack';
 
-// By default a ScrollView grows, and Yoga would then stretch the dialog to the window's height.
-const SCROLLER_STYLE = { flexGrow: 0 };
 const BODY_STYLE = { gap: spacing.md };
 
 interface DialogProps {
@@ -38,7 +36,6 @@ export default function Dialog({ options, onAnswer }: DialogProps) {
       onAccessibilityEscape={() => onAnswer(false)}
     >
       <ScrollView
-        style={SCROLLER_STYLE}
         contentContainerStyle={BODY_STYLE}
         alwaysBounceVertical={false}
       >
