@@ -3,6 +3,7 @@ import {
   DefaultTheme,
   NavigationContainer,
 } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTheme } from 'styled-components/native';
 import OverlayProvider from '../components/overlays/OverlayProvider';
 import { useAppStore } from '../context/StoreContext';
@@ -12,6 +13,7 @@ import AppStack from './AppStack';
 export default function AppNavigator() {
   const { colors, isDark } = useTheme();
   const isLoading = useAppStore(state => state.storageStatus === 'loading');
+  const [hasDock, setHasDock] = useState(true);
   if (isLoading) {
     return <LaunchScreen />;
   }
@@ -19,12 +21,13 @@ export default function AppNavigator() {
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   return (
     <NavigationContainer
+      onStateChange={state => setHasDock(state?.index === 0)}
       theme={{
         ...baseTheme,
         colors: { ...baseTheme.colors, background: colors.background },
       }}
     >
-      <OverlayProvider>
+      <OverlayProvider hasDock={hasDock}>
         <AppStack />
       </OverlayProvider>
     </NavigationContainer>

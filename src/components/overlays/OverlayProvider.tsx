@@ -10,7 +10,10 @@ import ToastLayer from './ToastLayer';
  * Stacks sheets, the dialog and toasts above `children`, in that order.
  * All share the app's window: a native Modal would hide the layers above it.
  */
-export default function OverlayProvider({ children }: PropsWithChildren) {
+export default function OverlayProvider({
+  hasDock,
+  children,
+}: PropsWithChildren<{ hasDock: boolean }>) {
   const [store] = useState(createOverlayStore);
   const sheets = useStore(store, state => state.sheets);
   const dialog = useStore(store, state => state.dialogs[0]);
@@ -35,7 +38,7 @@ export default function OverlayProvider({ children }: PropsWithChildren) {
       {dialog && (
         <Dialog key={dialog.id} options={dialog} onAnswer={dialog.answer} />
       )}
-      <ToastLayer isAboveSheet={hasSheet} />
+      <ToastLayer isAboveSheet={hasSheet} hasDock={hasDock} />
     </OverlayContext>
   );
 }

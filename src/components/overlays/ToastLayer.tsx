@@ -13,21 +13,22 @@ const MESSAGE_DURATION_MS = 2500;
 const ERROR_DURATION_MS = 6000;
 const UNDO_DURATION_MS = 5000;
 
-/** Shows toasts above the dock, or at the top while a sheet or the keyboard occupies the bottom. */
-export default function ToastLayer({
-  isAboveSheet,
-}: {
+interface ToastLayerProps {
   isAboveSheet: boolean;
-}) {
+  hasDock: boolean;
+}
+
+/** Shows toasts at the bottom, clear of the dock, or at the top while a sheet or the keyboard occupies the bottom. */
+export default function ToastLayer({ isAboveSheet, hasDock }: ToastLayerProps) {
   const { messageToast, undoToast, dismissMessageToast, actions } =
     useStore(useOverlayStore());
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const { top } = useSafeAreaInsets();
-  const { dockClearance } = useLayout();
+  const { dockClearance, bottomClearance } = useLayout();
   const position =
     isAboveSheet || isKeyboardVisible
       ? { top: top + spacing.sm }
-      : { bottom: dockClearance };
+      : { bottom: hasDock ? dockClearance : bottomClearance };
 
   function undoAll() {
     actions.dismissUndoToast();
