@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type PropsWithChildren } from 'react';
+import { useMemo, useState, type PropsWithChildren } from 'react';
 import styled from 'styled-components/native';
 import {
   DEFAULT_SORT_ORDER,
@@ -17,7 +17,7 @@ import ItemRow from './ItemRow';
 import NoItems from './NoItems';
 import TableHeader from './TableHeader';
 import TotalsRow from './TotalsRow';
-import { useBudgetRows, type BudgetRow, type ViewMode } from './useBudgetRows';
+import { useBudgetRows, type ViewMode, type ViewRow } from './useBudgetRows';
 import { useRevealedView } from './useRevealedView';
 import { useTableLayout } from './useTableLayout';
 
@@ -46,13 +46,16 @@ export default function BudgetList({
 }: PropsWithChildren<BudgetListProps>) {
   const [sortOrder, setSortOrder] = useState(DEFAULT_SORT_ORDER);
   const rows = useBudgetRows(categories, viewMode, sortOrder);
-  const items = categories.flatMap(category => category.items);
-  const totals = sumItems(items);
+  const items = useMemo(
+    () => categories.flatMap(category => category.items),
+    [categories],
+  );
+  const totals = useMemo(() => sumItems(items), [items]);
   const layout = useTableLayout(items, totals);
   const actions = useItemActions();
   const listRef = useRevealedView(viewMode, bottomPadding);
 
-  function renderRow(row: BudgetRow) {
+  function renderRow(row: ViewRow) {
     switch (row.kind) {
       case 'tiles':
         return <CategoryTileRow categories={row.categories} />;
@@ -81,8 +84,13 @@ export default function BudgetList({
       data={rows}
       getItemType={row => row.kind}
       keyExtractor={(row, index) => `${row.kind}/${index}`}
-      renderItem={({ item }) => <Gutter>{renderRow(item)}</Gutter>}
-      ListHeaderComponent={<>{children}</>}
+      renderItem={({ item }) =>
+        item.kind === 'header' ? (
+          <>{children}</>
+        ) : (
+          <Gutter>{renderRow(item)}</Gutter>
+        )
+      }
       contentContainerStyle={{ paddingBottom: bottomPadding }}
       drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}

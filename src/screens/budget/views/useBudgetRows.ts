@@ -12,12 +12,17 @@ import { useCardColumns } from '../useCardColumns';
 
 export type ViewMode = Settings['budgetViewMode'];
 
-export type BudgetRow =
+export type ViewRow =
   | { kind: 'tiles'; categories: CategoryOverview[] }
   | { kind: 'item'; entry: ItemEntry }
   | { kind: 'tableHeader' | 'totals' | 'analytics' | 'empty' };
 
-/** Returns the list rows of `viewMode`. */
+export type BudgetRow = { kind: 'header' } | ViewRow;
+
+/** A row, because FlashList would fill the height of a `ListHeaderComponent` with unseen rows. */
+const HEADER_ROW: BudgetRow = { kind: 'header' };
+
+/** Returns the header row, followed by the rows of `viewMode`. */
 export function useBudgetRows(
   categories: readonly CategoryOverview[],
   viewMode: ViewMode,
@@ -30,7 +35,7 @@ export function useBudgetRows(
     [isTable, categories],
   );
 
-  return useMemo((): BudgetRow[] => {
+  const viewRows = useMemo((): ViewRow[] => {
     if (viewMode === 'grid' && categories.length > 0) {
       return splitIntoBatches(categories, columnCount).map(rowCategories => ({
         kind: 'tiles',
@@ -44,8 +49,9 @@ export function useBudgetRows(
       return [{ kind: 'analytics' }];
     }
     const itemRows = sortItems(entriesByName, sortOrder).map(
-      (entry): BudgetRow => ({ kind: 'item', entry }),
+      (entry): ViewRow => ({ kind: 'item', entry }),
     );
     return [{ kind: 'tableHeader' }, ...itemRows, { kind: 'totals' }];
   }, [viewMode, categories, columnCount, entriesByName, sortOrder]);
+  return useMemo(() => [HEADER_ROW, ...viewRows], [viewRows]);
 }

@@ -19,7 +19,8 @@ export function useRevealedView(viewMode: ViewMode, bottomPadding: number) {
     }
     previousModeRef.current = viewMode;
     const visibleHeight = list.getWindowSize().height - bottomPadding;
-    const offset = list.getFirstItemOffset() + REVEALED_HEIGHT - visibleHeight;
+    const headerHeight = list.getLayout(0)?.height ?? 0;
+    const offset = headerHeight + REVEALED_HEIGHT - visibleHeight;
     if (offset > list.getAbsoluteLastScrollOffset()) {
       list.scrollToOffset({ offset, animated: !isMotionReduced });
     }

@@ -11,6 +11,12 @@ import ExpenseSheet from '../form/ExpenseSheet';
 import AmountRow from './AmountRow';
 import { useDeleteExpense } from './useDeleteExpense';
 
+/** Each `name` is the label of a swipe action. */
+const ACCESSIBILITY_ACTIONS = [
+  { name: 'Edit', label: 'Edit' },
+  { name: 'Delete', label: 'Delete' },
+];
+
 interface ExpenseRowProps {
   expense: Expense;
   category: StyledCategory;
@@ -62,10 +68,7 @@ function ExpenseRow({
           amount={expense.amount}
           width={width}
           onPress={editExpense}
-          accessibilityActions={actions.map(({ label }) => ({
-            name: label,
-            label,
-          }))}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={({ nativeEvent }) =>
             actions
               .find(({ label }) => label === nativeEvent.actionName)
