@@ -4,8 +4,12 @@ import {
   putItem,
   type ItemDraft,
 } from '../domain/budget/edits';
-import type { Payable } from '../domain/budget/payments';
-import type { BudgetCategory, Project } from '../domain/budget/schemas';
+import { revertPayments } from '../domain/budget/payments';
+import type {
+  BudgetCategory,
+  BudgetItem,
+  Project,
+} from '../domain/budget/schemas';
 import { findRecord, removeRecord, upsertRecord } from '../utils/records';
 import type { AppStore } from './types';
 
@@ -17,11 +21,8 @@ export interface BudgetSlice {
   removeBudgetCategory: (category: BudgetCategory) => void;
   /** See `putItem`. It also serves to undo a removal. */
   saveBudgetItem: (draft: ItemDraft, fallbackCategoryName?: string) => void;
-  /** Changes nothing if the item no longer exists. */
-  setBudgetItemPayments: (
-    itemId: string,
-    changes: Omit<Payable, 'actual'>,
-  ) => void;
+  /** Undoes the change of an item's payments from `before` to `after`, if the item still exists. */
+  revertBudgetPayments: (before: BudgetItem, after: BudgetItem) => void;
   removeBudgetItem: (itemId: string) => void;
 }
 
@@ -47,10 +48,18 @@ export function createBudgetSlice({ setState }: AppStore): BudgetSlice {
       setState(state => dropCategory(state, category)),
     saveBudgetItem: (draft, fallbackCategoryName) =>
       setState(state => putItem(state, draft, fallbackCategoryName)),
-    setBudgetItemPayments: (itemId, { paid, payments }) =>
+    revertBudgetPayments: (before, after) =>
       setState(state => {
-        const item = findRecord(state.budgetItems, itemId);
-        return item ? putItem(state, { ...item, paid, payments }) : state;
+        const item = findRecord(state.budgetItems, before.id);
+        if (!item) {
+          return state;
+        }
+        const payments = revertPayments(
+          item.payments,
+          before.payments,
+          after.payments,
+        );
+        return putItem(state, { ...item, payments });
       }),
     removeBudgetItem: itemId =>
       setState(({ budgetItems }) => ({

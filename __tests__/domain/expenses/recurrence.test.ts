@@ -1,6 +1,7 @@
 import {
   addDueOccurrences,
   applyRuleChanges,
+  createRule,
   findRuleOfExpense,
   getAverageMonthlyCost,
   getNextDate,
@@ -51,6 +52,23 @@ describe('addDueOccurrences', () => {
 
     expect(addDueOccurrences(data, '2027-01-10').expenses).toHaveLength(120);
   });
+});
+
+it('adds no second copy of later occurrences when a stopped rule restarts from an earlier one', () => {
+  const february = buildExpense({ id: 'rent@2027-02-01', date: '2027-02-01' });
+  const march = buildExpense({ id: 'rent@2027-03-01', date: '2027-03-01' });
+  const data = {
+    expenses: [february, march],
+    recurringExpenses: [createRule(february, 'monthly')],
+  };
+
+  const { expenses } = addDueOccurrences(data, '2027-04-10');
+
+  expect(expenses.map(({ date }) => date)).toEqual([
+    '2027-02-01',
+    '2027-03-01',
+    '2027-04-01',
+  ]);
 });
 
 describe('applyRuleChanges', () => {

@@ -35,6 +35,8 @@ it.each([
   ['1.200', ['book']],
   ['1200', ['book']],
   ['2', ['book']],
+  ['12th', []],
+  ['ps45', []],
   ['.', []],
   ['€', []],
   ['  ', []],
@@ -45,4 +47,13 @@ it.each([
   });
 
   expect(matches.map(({ id }) => id)).toEqual(expectedIds);
+});
+
+it('matches an amount that is written with a symbol of letters', () => {
+  const matches = searchExpenses(index, '45Kč', {
+    symbol: 'Kč',
+    decimalSeparator: ',',
+  });
+
+  expect(matches.map(({ id }) => id)).toEqual(['cat']);
 });

@@ -264,6 +264,38 @@ describe('payments', () => {
     expect(screen.queryByText(/Overdue/)).not.toBeOnTheScreen();
   });
 
+  it('leaves an item unpaid when its paid payments are removed one by one', async () => {
+    const payments = [
+      buildPayment({ amount: 20_000, paid: true }),
+      buildPayment({ amount: 40_000, paid: true }),
+    ];
+    await renderBudget(
+      buildBeachTrip([{ name: 'Hotel', actual: 60_000, paid: true, payments }]),
+    );
+    await selectMode('Table');
+    await pressButton(/^Hotel, /);
+
+    await pressButton('Remove payment 2');
+    await pressButton('Remove payment 1');
+
+    expect(screen.getByRole('switch', { name: 'Paid' })).not.toBeChecked();
+  });
+
+  it('keeps an edit of the payments when an earlier change is undone', async () => {
+    await renderBudget(data);
+    await toggle('checkbox', 'Mark $200 for Hotel paid');
+    await pressButton(/^Hotel: /);
+    await fillFields({ 'Payment 1': '450' });
+    await submitSheet();
+
+    await pressButton('Undo');
+
+    expect(listLabels('button', /^Hotel: /)).toEqual([
+      'Hotel: $200, Overdue · Jan 7',
+      'Hotel: $450, Due in 21 days · Jan 31',
+    ]);
+  });
+
   it('collapses a long list of due payments', async () => {
     const payments = Array.from({ length: 5 }, () => buildPayment());
     await renderBudget(buildBeachTrip([{ payments }]));

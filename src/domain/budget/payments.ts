@@ -1,9 +1,9 @@
 import { createId } from '../../utils/id';
 import type { MinorUnits } from '../../utils/money';
-import { sumBy } from '../../utils/records';
+import { findRecord, sumBy } from '../../utils/records';
 import { MAX_PAYMENT_COUNT, type BudgetItem, type Payment } from './schemas';
 
-export type Payable = Pick<BudgetItem, 'actual' | 'paid' | 'payments'>;
+type Payable = Pick<BudgetItem, 'actual' | 'paid' | 'payments'>;
 
 function sumPayments(payments: readonly Payment[], paid: boolean): MinorUnits {
   return sumBy(payments, payment =>
@@ -75,4 +75,20 @@ function reopenPayments(item: Payable): Payment[] {
 export function setItemPaid<T extends Payable>(item: T, paid: boolean): T {
   const payments = paid ? settlePayments(item) : reopenPayments(item);
   return { ...item, paid, payments };
+}
+
+/** Undoes the change from `before` to `after` in `payments`, but keeps each payment edited since. */
+export function revertPayments(
+  payments: readonly Payment[],
+  before: readonly Payment[],
+  after: readonly Payment[],
+): Payment[] {
+  return payments.flatMap(payment => {
+    const changedPayment = findRecord(after, payment.id);
+    const isEdited =
+      payment.amount !== changedPayment?.amount ||
+      payment.dueDate !== changedPayment.dueDate ||
+      payment.paid !== changedPayment.paid;
+    return isEdited ? payment : (findRecord(before, payment.id) ?? []);
+  });
 }

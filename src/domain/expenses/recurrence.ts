@@ -5,7 +5,7 @@ import {
   type IsoDate,
 } from '../../utils/dates';
 import type { MinorUnits } from '../../utils/money';
-import { sumBy } from '../../utils/records';
+import { findRecord, sumBy } from '../../utils/records';
 import { compareStrings } from '../../utils/text';
 import type { AppData } from '../appData';
 import { getDateAfter, listDatesBetween } from './schedule';
@@ -13,7 +13,8 @@ import type { Expense, Frequency, RecurringExpense } from './schemas';
 
 /** Bounds the occurrences that one rule creates at once, whatever its start date. */
 const MAX_CATCH_UP_YEAR_COUNT = 10;
-const OCCURRENCE_ID_SEPARATOR = '@';
+/** An occurrence's id is `<rule id>@<date>`. */
+const OCCURRENCE_ID_SUFFIX = /@\d{4}-\d\d-\d\d$/;
 const OCCURRENCES_PER_YEAR = { weekly: 52, monthly: 12, yearly: 1 };
 
 type RecurrenceData = Pick<AppData, 'expenses' | 'recurringExpenses'>;
@@ -23,13 +24,21 @@ export type RuleChanges = Pick<
   'amount' | 'categoryId' | 'note' | 'frequency'
 > & { nextDate: IsoDate };
 
-/** Returns a rule whose first occurrence is `expense`. The rule takes the id of `expense`. */
+/** Returns the id of the rule that created the expense, or else `expenseId` itself. */
+function getRuleId(expenseId: string): string {
+  return expenseId.replace(OCCURRENCE_ID_SUFFIX, '');
+}
+
+/**
+ * Returns a rule whose first occurrence is `expense`. An occurrence of a stopped rule gives that
+ * rule's id, so that the later occurrences that exist are not created again.
+ */
 export function createRule(
   { id, amount, categoryId, note, date, createdAt }: Expense,
   frequency: Frequency,
 ): RecurringExpense {
   return {
-    id,
+    id: getRuleId(id),
     amount,
     categoryId,
     note,
@@ -45,10 +54,7 @@ export function findRuleOfExpense(
   rules: readonly RecurringExpense[],
   expenseId: string,
 ): RecurringExpense | undefined {
-  return rules.find(
-    ({ id }) =>
-      expenseId === id || expenseId.startsWith(id + OCCURRENCE_ID_SEPARATOR),
-  );
+  return findRecord(rules, getRuleId(expenseId));
 }
 
 /** Returns the last date for which `rule` creates nothing more, once it is up to date. */
@@ -91,7 +97,7 @@ function listDueOccurrences(rule: RecurringExpense, today: IsoDate): Expense[] {
   const limit = addToDate(today, -MAX_CATCH_UP_YEAR_COUNT, 'year');
   const after = generatedThrough > limit ? generatedThrough : limit;
   return listDatesBetween(rule, after, today).map(date => ({
-    id: rule.id + OCCURRENCE_ID_SEPARATOR + date,
+    id: `${rule.id}@${date}`,
     amount,
     categoryId,
     date,

@@ -11,6 +11,8 @@ export type ExpenseSearchIndex = readonly {
   text: string;
 }[];
 
+const DIGIT = /\p{Nd}/u;
+const LETTER = /\p{L}/u;
 const FRACTION_DIGITS = /[.,](\d{1,2})\D*$/;
 
 export function buildExpenseSearchIndex(
@@ -27,12 +29,17 @@ export function buildExpenseSearchIndex(
 }
 
 /** Returns the amounts that begin with the digits of `term`: "12" covers 12.00 to 12.99. */
-function getAmountRange(term: string, decimalSeparator: string) {
-  const { amount } = parseAmount(term, decimalSeparator);
-  if (amount === undefined) {
+function getAmountRange(
+  term: string,
+  { symbol, decimalSeparator }: AmountStyle,
+) {
+  const number = term.replace(foldText(symbol), '');
+  const { amount } = parseAmount(number, decimalSeparator);
+  // `parseAmount` would read the letters of "2nd" or "ps5" as a currency code.
+  if (amount === undefined || !DIGIT.test(number) || LETTER.test(number)) {
     return { start: 0, end: 0 };
   }
-  const fractionLength = FRACTION_DIGITS.exec(term)?.[1]?.length ?? 0;
+  const fractionLength = FRACTION_DIGITS.exec(number)?.[1]?.length ?? 0;
   const precision = MINOR_UNITS_PER_UNIT / 10 ** fractionLength;
   return { start: amount, end: amount + precision };
 }
@@ -41,17 +48,17 @@ function getAmountRange(term: string, decimalSeparator: string) {
 export function searchExpenses(
   index: ExpenseSearchIndex,
   query: string,
-  { symbol, decimalSeparator }: AmountStyle,
+  amountStyle: AmountStyle,
 ): Expense[] {
   const terms = parseSearchTerms(query);
   // The symbol is a word of its own in "45 €".
-  const hasSymbolTerm = terms.length > 1 && /\d/.test(query);
+  const hasSymbolTerm = terms.length > 1 && DIGIT.test(query);
   let matches = terms.length > 0 ? index : [];
   for (const term of terms) {
-    if (hasSymbolTerm && term === foldText(symbol)) {
+    if (hasSymbolTerm && term === foldText(amountStyle.symbol)) {
       continue;
     }
-    const { start, end } = getAmountRange(term, decimalSeparator);
+    const { start, end } = getAmountRange(term, amountStyle);
     matches = matches.filter(
       ({ text, expense }) =>
         text.includes(term) ||

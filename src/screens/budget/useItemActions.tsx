@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useOverlays } from '../../components/overlays/OverlayContext';
 import { useServices } from '../../context/ServicesContext';
-import { useAppStore } from '../../context/StoreContext';
+import { useStoreApi } from '../../context/StoreContext';
 import type { DuePayment } from '../../domain/budget/duePayments';
 import { isItemPaid, setItemPaid } from '../../domain/budget/payments';
 import type { BudgetItem } from '../../domain/budget/schemas';
@@ -19,12 +19,12 @@ export interface ItemActions {
 export function useItemActions(): ItemActions {
   const { openSheet, showUndoToast } = useOverlays();
   const { haptics } = useServices();
-  const setPayments = useAppStore(state => state.setBudgetItemPayments);
+  const store = useStoreApi();
 
   return useMemo(() => {
     function changePayments(item: BudgetItem, changedItem: BudgetItem) {
       haptics.triggerLightImpact();
-      setPayments(item.id, changedItem);
+      store.getState().saveBudgetItem(changedItem);
       // A second tap does not restore a payment schedule, so that change gets Undo.
       if (item.payments.length > 0) {
         showUndoToast({
@@ -33,7 +33,7 @@ export function useItemActions(): ItemActions {
             count === 1
               ? `Marked ${changedItem.paid ? 'paid' : 'unpaid'}`
               : `${formatCount(count, 'payment change')} saved`,
-          undo: () => setPayments(item.id, item),
+          undo: () => store.getState().revertBudgetPayments(item, changedItem),
         });
       }
     }
@@ -46,10 +46,10 @@ export function useItemActions(): ItemActions {
       markPaymentPaid: ({ item, payment }) =>
         changePayments(item, {
           ...item,
-          // The store derives the stored flag from the payments.
+          // Selects the toast's message; the stored flag is derived from the payments.
           paid: true,
           payments: upsertRecord(item.payments, { ...payment, paid: true }),
         }),
     };
-  }, [haptics, openSheet, setPayments, showUndoToast]);
+  }, [haptics, openSheet, showUndoToast, store]);
 }

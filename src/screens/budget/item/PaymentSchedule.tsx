@@ -11,6 +11,7 @@ import {
   toItemDraft,
   type ItemValues,
 } from '../../../domain/budget/itemForm';
+import { isItemPaid } from '../../../domain/budget/payments';
 import { MAX_PAYMENT_COUNT } from '../../../domain/budget/schemas';
 import { spacing } from '../../../theme/tokens';
 import { removeRecord, sumBy, upsertRecord } from '../../../utils/records';
@@ -35,6 +36,12 @@ export default function PaymentSchedule({
     setValue('payments', [...payments, payment]);
   }
 
+  function removePayment(paymentId: string) {
+    // Without payments the `paid` flag applies again, and it must not turn the item paid.
+    setValue('paid', values.paid && isItemPaid(draft));
+    setValue('payments', removeRecord(payments, paymentId));
+  }
+
   return (
     <Container>
       {payments.map((payment, index) => (
@@ -46,9 +53,7 @@ export default function PaymentSchedule({
           onChange={changedPayment =>
             setValue('payments', upsertRecord(payments, changedPayment))
           }
-          onRemove={() =>
-            setValue('payments', removeRecord(payments, payment.id))
-          }
+          onRemove={() => removePayment(payment.id)}
         />
       ))}
       {scheduledAmount > 0 && scheduledAmount !== draft.actual && (
