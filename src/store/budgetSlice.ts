@@ -1,7 +1,7 @@
 import {
-  dropCategory,
-  dropProject,
-  putItem,
+  deleteCategory,
+  deleteProject,
+  upsertItem,
   type ItemDraft,
 } from '../domain/budget/edits';
 import { revertPayments } from '../domain/budget/payments';
@@ -19,7 +19,7 @@ export interface BudgetSlice {
   removeProject: (projectId: string) => void;
   renameBudgetCategory: (categoryId: string, name: string) => void;
   removeBudgetCategory: (category: BudgetCategory) => void;
-  /** See `putItem`. It also serves to undo a removal. */
+  /** See `upsertItem`. It also serves to undo a removal. */
   saveBudgetItem: (draft: ItemDraft, fallbackCategoryName?: string) => void;
   /** Undoes the change of an item's payments from `before` to `after`, if the item still exists. */
   revertBudgetPayments: (before: BudgetItem, after: BudgetItem) => void;
@@ -35,7 +35,7 @@ export function createBudgetSlice({ setState }: AppStore): BudgetSlice {
       })),
     removeProject: projectId =>
       setState(state => ({
-        ...dropProject(state, projectId),
+        ...deleteProject(state, projectId),
         settings: { ...state.settings, selectedProjectId: null },
       })),
     renameBudgetCategory: (categoryId, name) =>
@@ -45,9 +45,9 @@ export function createBudgetSlice({ setState }: AppStore): BudgetSlice {
         ),
       })),
     removeBudgetCategory: category =>
-      setState(state => dropCategory(state, category)),
+      setState(state => deleteCategory(state, category)),
     saveBudgetItem: (draft, fallbackCategoryName) =>
-      setState(state => putItem(state, draft, fallbackCategoryName)),
+      setState(state => upsertItem(state, draft, fallbackCategoryName)),
     revertBudgetPayments: (before, after) =>
       setState(state => {
         const item = findRecord(state.budgetItems, before.id);
@@ -59,7 +59,7 @@ export function createBudgetSlice({ setState }: AppStore): BudgetSlice {
           before.payments,
           after.payments,
         );
-        return putItem(state, { ...item, payments });
+        return upsertItem(state, { ...item, payments });
       }),
     removeBudgetItem: itemId =>
       setState(({ budgetItems }) => ({

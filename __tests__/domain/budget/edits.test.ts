@@ -1,7 +1,7 @@
 import {
-  dropCategory,
-  dropProject,
-  putItem,
+  deleteCategory,
+  deleteProject,
+  upsertItem,
 } from '../../../src/domain/budget/edits';
 import {
   buildBudgetCategory,
@@ -15,7 +15,10 @@ const STAY = buildBudgetCategory({ id: 'stay' });
 it('puts an item whose category is gone into a new Uncategorised', () => {
   const item = buildBudgetItem({ categoryId: 'deleted' });
 
-  const { budgetCategories, budgetItems } = putItem(buildBeachTrip([]), item);
+  const { budgetCategories, budgetItems } = upsertItem(
+    buildBeachTrip([]),
+    item,
+  );
 
   expect(budgetCategories?.[2]).toMatchObject({
     id: budgetItems?.[0]?.categoryId,
@@ -26,7 +29,7 @@ it('puts an item whose category is gone into a new Uncategorised', () => {
 it('reuses a category whose name differs only in case', () => {
   const data = buildBeachTrip([]);
 
-  const result = putItem(data, buildBudgetItem(), 'TRAVEL');
+  const result = upsertItem(data, buildBudgetItem(), 'TRAVEL');
 
   expect(result.budgetCategories).toBe(data.budgetCategories);
   expect(result.budgetItems?.[0]?.categoryId).toBe('travel');
@@ -35,7 +38,7 @@ it('reuses a category whose name differs only in case', () => {
 it('changes nothing for an item whose project is gone', () => {
   const item = buildBudgetItem({ projectId: 'deleted' });
 
-  expect(putItem(buildBeachTrip(), item)).toEqual({});
+  expect(upsertItem(buildBeachTrip(), item)).toEqual({});
 });
 
 it('stores the paid flag that the payments imply', () => {
@@ -45,7 +48,9 @@ it('stores the paid flag that the payments imply', () => {
     payments: [buildPayment({ amount: 10_000, paid: true })],
   });
 
-  expect(putItem(buildBeachTrip([]), item).budgetItems?.[0]?.paid).toBe(false);
+  expect(upsertItem(buildBeachTrip([]), item).budgetItems?.[0]?.paid).toBe(
+    false,
+  );
 });
 
 it('moves the items of a deleted category to an existing Uncategorised', () => {
@@ -58,7 +63,7 @@ it('moves the items of a deleted category to an existing Uncategorised', () => {
     ],
   };
 
-  const { budgetItems } = dropCategory(data, STAY);
+  const { budgetItems } = deleteCategory(data, STAY);
 
   expect(budgetItems?.map(({ categoryId }) => categoryId)).toEqual([
     'rest',
@@ -68,7 +73,7 @@ it('moves the items of a deleted category to an existing Uncategorised', () => {
 });
 
 it('creates no Uncategorised for an empty deleted category', () => {
-  const { budgetCategories } = dropCategory(buildBeachTrip([]), STAY);
+  const { budgetCategories } = deleteCategory(buildBeachTrip([]), STAY);
 
   expect(budgetCategories?.map(({ name }) => name)).toEqual(['Travel']);
 });
@@ -76,7 +81,7 @@ it('creates no Uncategorised for an empty deleted category', () => {
 it('deletes the categories and items of only that project', () => {
   const data = buildBeachTrip([{ id: 'kept', projectId: 'other' }, {}]);
 
-  expect(dropProject(data, 'project')).toMatchObject({
+  expect(deleteProject(data, 'project')).toMatchObject({
     projects: [],
     budgetCategories: [],
     budgetItems: [{ id: 'kept' }],

@@ -41,7 +41,7 @@ function ensureNamedCategory(
  * Inserts or replaces the item. If its category does not exist, the item goes to the category
  * `fallbackCategoryName`, created on demand. If its project does not exist, nothing changes.
  */
-export function putItem(
+export function upsertItem(
   data: BudgetData,
   draft: ItemDraft,
   fallbackCategoryName = UNCATEGORISED_NAME,
@@ -70,7 +70,7 @@ export function putItem(
 }
 
 /** Removes `category` and moves its items to "Uncategorised". */
-export function dropCategory(
+export function deleteCategory(
   data: BudgetData,
   { id, projectId }: BudgetCategory,
 ): Partial<BudgetData> {
@@ -92,7 +92,7 @@ export function dropCategory(
 }
 
 /** Removes the project with its categories and items. */
-export function dropProject(data: BudgetData, projectId: string): BudgetData {
+export function deleteProject(data: BudgetData, projectId: string): BudgetData {
   const isInOtherProject = (record: { projectId: string }) =>
     record.projectId !== projectId;
   return {

@@ -1,11 +1,11 @@
 import { formatAmountInput, parseAmount } from '../../utils/amountInput';
 import { createId } from '../../utils/id';
 import { findRecord, sumBy } from '../../utils/records';
-import { toSingleLine } from './singleLine';
 import { getFieldError, positiveAmountSchema } from '../fieldSchemas';
 import type { ItemDraft } from './edits';
 import { setItemPaid } from './payments';
 import { budgetItemSchema, type BudgetItem, type Payment } from './schemas';
+import { toSingleLine } from './singleLine';
 
 /** `id` is null for a category that is created when the item is saved. */
 export interface CategoryChoice {

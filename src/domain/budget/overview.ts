@@ -63,8 +63,3 @@ export function createProjectOverview(
     categories,
   };
 }
-
-/** Returns how far `spent` exceeds `target`. A `target` of 0 is unset, so nothing exceeds it. */
-export function getExcess(spent: MinorUnits, target: MinorUnits): MinorUnits {
-  return target > 0 ? Math.max(0, spent - target) : 0;
-}

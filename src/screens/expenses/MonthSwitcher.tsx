@@ -11,7 +11,7 @@ import { addMonths, formatMonth, getMonthKey } from '../../utils/dates';
 
 const MAX_TEXT_SCALE = 1.4;
 
-/** The first row of a `Card`: the shown month, its neighbours and the way back to the current one. */
+/** The first row of a `Card`: the shown month, with buttons for the previous, next and current month. */
 export default function MonthSwitcher() {
   const month = useAppStore(selectShownMonth);
   const currentMonth = useAppStore(state => getMonthKey(state.today));

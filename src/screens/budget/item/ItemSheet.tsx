@@ -14,6 +14,7 @@ import { useStoreApi } from '../../../context/StoreContext';
 import { getItemTextError } from '../../../domain/budget/itemForm';
 import type { BudgetItem } from '../../../domain/budget/schemas';
 import { useLayout } from '../../../theme/useLayout';
+import { formatCount } from '../../../utils/text';
 import CategoryField from './CategoryField';
 import ItemAmountFields from './ItemAmountFields';
 import PaidField from './PaidField';
@@ -52,7 +53,7 @@ export default function ItemSheet(options: ItemFormOptions) {
     showUndoToast({
       groupKey: 'budgetItemRemoval',
       formatMessage: count =>
-        count === 1 ? 'Item deleted' : `${count} items deleted`,
+        `${count === 1 ? 'Item' : formatCount(count, 'item')} deleted`,
       undo: () => saveBudgetItem(removedItem),
     });
   }

@@ -8,10 +8,10 @@ import {
   toItemDraft,
   type ItemValues,
 } from '../../../domain/budget/itemForm';
-import { getExcess } from '../../../domain/budget/overview';
 import { isItemPaid } from '../../../domain/budget/payments';
 import { spacing } from '../../../theme/tokens';
 import { useLayout } from '../../../theme/useLayout';
+import { describeExcess } from '../../../utils/excess';
 
 /** The Paid switch, beside how far Actual exceeds Planned. */
 export default function PaidField({
@@ -22,7 +22,7 @@ export default function PaidField({
   const { format, decimalSeparator } = useMoneyFormat();
   const width = useLayout().contentWidth - spacing.sm;
   const draft = toItemDraft(values, decimalSeparator);
-  const excess = getExcess(draft.actual, draft.planned);
+  const excessText = describeExcess(draft.actual, draft.planned, format);
 
   function setPaid(paid: boolean) {
     setValue('paid', paid);
@@ -34,13 +34,15 @@ export default function PaidField({
   return (
     <Row>
       <Toggle label="Paid" isOn={isItemPaid(draft)} onChange={setPaid} />
-      {excess > 0 && (
+      {excessText !== undefined && (
         <FittedText
           variant="secondary"
           font="medium"
           color="error"
           width={width}
-        >{`Over by ${format(excess)}`}</FittedText>
+        >
+          {excessText}
+        </FittedText>
       )}
     </Row>
   );

@@ -1,13 +1,11 @@
 import Svg, { Rect } from 'react-native-svg';
 import styled, { useTheme } from 'styled-components/native';
 import { useMoneyFormat } from '../../../context/MoneyFormatContext';
-import {
-  getExcess,
-  type CategoryOverview,
-} from '../../../domain/budget/overview';
+import type { CategoryOverview } from '../../../domain/budget/overview';
 import { getSeriesColor } from '../../../theme/theme';
 import { spacing } from '../../../theme/tokens';
 import { estimateFigureWidth, typography } from '../../../theme/typography';
+import { getExcess } from '../../../utils/excess';
 import ImageText from './ImageText';
 
 const BAR_HEIGHT = 5;

@@ -2,11 +2,9 @@ import styled, { useTheme } from 'styled-components/native';
 import ColorDot from '../../../components/display/ColorDot';
 import ConcentricRings from '../../../components/rings/ConcentricRings';
 import { useMoneyFormat } from '../../../context/MoneyFormatContext';
-import {
-  getExcess,
-  type ProjectOverview,
-} from '../../../domain/budget/overview';
+import type { ProjectOverview } from '../../../domain/budget/overview';
 import { spacing } from '../../../theme/tokens';
+import { getExcess } from '../../../utils/excess';
 import { formatPercent } from '../../../utils/money';
 import { listProjectRings } from '../summary/projectRings';
 import { getRemainingColor } from '../summary/remainingColor';

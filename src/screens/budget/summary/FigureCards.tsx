@@ -1,9 +1,9 @@
 import styled from 'styled-components/native';
+import AmountFigure from '../../../components/display/AmountFigure';
 import Card from '../../../components/layout/Card';
+import { useCardColumns } from '../../../components/layout/useCardColumns';
 import type { ProjectOverview } from '../../../domain/budget/overview';
 import { CARD_GAP, CARD_INSET, spacing } from '../../../theme/tokens';
-import { useCardColumns } from '../useCardColumns';
-import Figure from './Figure';
 import { getRemainingColor } from './remainingColor';
 
 export default function FigureCards({
@@ -26,7 +26,7 @@ export default function FigureCards({
     <Grid>
       {figures.map(figure => (
         <FigureCard key={figure.label}>
-          <Figure {...figure} width={cardWidth - 2 * CARD_INSET} />
+          <AmountFigure {...figure} width={cardWidth - 2 * CARD_INSET} />
         </FigureCard>
       ))}
     </Grid>

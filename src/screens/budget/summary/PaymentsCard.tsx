@@ -2,6 +2,7 @@ import { memo, useState } from 'react';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
 import Button from '../../../components/controls/Button';
+import FigurePair from '../../../components/display/FigurePair';
 import Divider from '../../../components/layout/Divider';
 import RowGroup from '../../../components/layout/RowGroup';
 import { listDuePayments } from '../../../domain/budget/duePayments';
@@ -10,24 +11,21 @@ import {
   getPaidAmount,
 } from '../../../domain/budget/payments';
 import type { BudgetItem } from '../../../domain/budget/schemas';
-import { CARD_INSET, spacing } from '../../../theme/tokens';
+import { spacing } from '../../../theme/tokens';
 import { sumBy } from '../../../utils/records';
-import { useCardColumns } from '../useCardColumns';
 import DuePaymentRow from './DuePaymentRow';
-import Figure from './Figure';
 
 const COLLAPSED_ROW_COUNT = 2;
 const PAGE_SIZE = 20;
 
 /** What is paid and what is due next. Renders nothing unless an item has payments. */
 function PaymentsCard({ items }: { items: readonly BudgetItem[] }) {
-  const width = useCardColumns().cardWidth - 2 * CARD_INSET;
   const [rowCount, setRowCount] = useState(COLLAPSED_ROW_COUNT);
   if (items.every(item => item.payments.length === 0)) {
     return null;
   }
   const duePayments = listDuePayments(items);
-  // The button is as tall as a row, so it never stands in for a single payment.
+  // The button is as tall as a row, so a single remaining payment is shown instead.
   const hiddenCount =
     duePayments.length > rowCount + 1 ? duePayments.length - rowCount : 0;
   const nextPageSize = Math.min(hiddenCount, PAGE_SIZE);
@@ -35,17 +33,15 @@ function PaymentsCard({ items }: { items: readonly BudgetItem[] }) {
   return (
     <RowGroup role="group" aria-label="Payments">
       <Figures>
-        <Figure
-          label="Paid so far"
-          amount={sumBy(items, getPaidAmount)}
+        <FigurePair
           variant="itemTitle"
-          width={width}
-        />
-        <Figure
-          label="Still to pay"
-          amount={sumBy(items, getOutstandingAmount)}
-          variant="itemTitle"
-          width={width}
+          figures={[
+            { label: 'Paid so far', amount: sumBy(items, getPaidAmount) },
+            {
+              label: 'Still to pay',
+              amount: sumBy(items, getOutstandingAmount),
+            },
+          ]}
         />
       </Figures>
       {duePayments
@@ -83,9 +79,5 @@ function PaymentsCard({ items }: { items: readonly BudgetItem[] }) {
 export default memo(PaymentsCard);
 
 const Figures = styled.View`
-  flex-direction: row;
-  flex-wrap: wrap;
-  justify-content: space-between;
-  row-gap: ${spacing.sm}px;
   padding: ${spacing.md}px ${spacing.lg}px;
 `;

@@ -9,16 +9,14 @@ import AppIcon from '../../../components/display/AppIcon';
 import AppText from '../../../components/display/AppText';
 import { useOverlays } from '../../../components/overlays/OverlayContext';
 import { useAppStore } from '../../../context/StoreContext';
-import {
-  getExcess,
-  type ProjectOverview,
-} from '../../../domain/budget/overview';
+import type { ProjectOverview } from '../../../domain/budget/overview';
 import {
   formatCountdown,
   PROJECT_TYPE_LABELS,
 } from '../../../domain/budget/projects';
 import { spacing } from '../../../theme/tokens';
 import { formatShortDate } from '../../../utils/dates';
+import { getExcess } from '../../../utils/excess';
 import { PROJECT_ICONS } from '../project/projectIcons';
 import ProjectSheet from '../project/ProjectSheet';
 import ExcessWarning from './ExcessWarning';

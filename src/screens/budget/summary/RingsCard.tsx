@@ -5,6 +5,7 @@ import Card from '../../../components/layout/Card';
 import RingSummary from '../../../components/rings/RingSummary';
 import { useMoneyFormat } from '../../../context/MoneyFormatContext';
 import type { ProjectOverview } from '../../../domain/budget/overview';
+import { getExcess } from '../../../utils/excess';
 import { listProjectRings } from './projectRings';
 
 const MAX_CAPTION_SCALE = 1.3;
@@ -13,7 +14,7 @@ export default function RingsCard({ overview }: { overview: ProjectOverview }) {
   const theme = useTheme();
   const moneyFormat = useMoneyFormat();
   const { totalBudget, spent, remaining } = overview;
-  const isOver = totalBudget > 0 && remaining < 0;
+  const isOver = getExcess(spent, totalBudget) > 0;
   const remainingCaption = isOver ? 'over' : 'left';
   return (
     <Card>

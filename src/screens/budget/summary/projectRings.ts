@@ -1,10 +1,8 @@
 import type { LabelledRing } from '../../../components/rings/RingLegendRow';
-import {
-  getExcess,
-  type ProjectOverview,
-} from '../../../domain/budget/overview';
+import type { ProjectOverview } from '../../../domain/budget/overview';
 import type { Palette } from '../../../theme/palettes';
 import { getSeriesColor } from '../../../theme/theme';
+import { describeExcess } from '../../../utils/excess';
 import {
   formatPercent,
   getRatio,
@@ -21,13 +19,12 @@ export function listProjectRings(
 ): LabelledRing[] {
   function describeAmount(amount: MinorUnits) {
     const ratio = getRatio(amount, totalBudget);
-    const excess = getExcess(amount, totalBudget);
     const shareText =
       totalBudget > 0 ? formatPercent(ratio, decimalSeparator) : 'No budget';
     return {
       ratio,
       valueText: format(amount),
-      detailText: excess > 0 ? `Over by ${format(excess)}` : shareText,
+      detailText: describeExcess(amount, totalBudget, format) ?? shareText,
     };
   }
 

@@ -1,8 +1,8 @@
 import styled from 'styled-components/native';
 import AppText from '../../../components/display/AppText';
 import FittedText from '../../../components/display/FittedText';
-import { getExcess } from '../../../domain/budget/overview';
 import { spacing } from '../../../theme/tokens';
+import { getExcess } from '../../../utils/excess';
 import type { MinorUnits } from '../../../utils/money';
 import type { TableLayout } from './useTableLayout';
 

@@ -1,17 +1,15 @@
 import { memo } from 'react';
 import styled, { useTheme } from 'styled-components/native';
+import ChartCard from '../../../components/charts/ChartCard';
 import DonutChart from '../../../components/charts/DonutChart';
 import PairedBarChart from '../../../components/charts/PairedBarChart';
 import type { BarPair } from '../../../components/charts/PairedBarRow';
 import AppText from '../../../components/display/AppText';
-import Card from '../../../components/layout/Card';
 import { useMoneyFormat } from '../../../context/MoneyFormatContext';
-import {
-  getExcess,
-  type CategoryOverview,
-} from '../../../domain/budget/overview';
+import type { CategoryOverview } from '../../../domain/budget/overview';
 import { getSeriesColor } from '../../../theme/theme';
-import { CARD_GAP, spacing } from '../../../theme/tokens';
+import { CARD_GAP } from '../../../theme/tokens';
+import { describeExcess } from '../../../utils/excess';
 import { formatPercent } from '../../../utils/money';
 import { formatCount } from '../../../utils/text';
 
@@ -27,7 +25,6 @@ function Analytics({
 
   function toBarPair(category: CategoryOverview): BarPair {
     const { spent, planned, paidCount, itemCount } = category;
-    const excess = getExcess(spent, planned);
     const details = [
       planned > 0
         ? `${formatPercent(spent / planned, decimalSeparator)} of planned`
@@ -42,7 +39,7 @@ function Analytics({
       amount: spent,
       referenceAmount: planned,
       detailText: details.filter(Boolean).join(' · '),
-      warningText: excess > 0 ? `Over by ${format(excess)}` : undefined,
+      warningText: describeExcess(spent, planned, format),
     };
   }
 
@@ -51,18 +48,15 @@ function Analytics({
     .map(toBarPair);
   return (
     <Cards>
-      <Card>
+      <ChartCard>
         <PairedBarChart
           title="Planned and actual"
           pairs={pairs}
           amountLabel="Actual"
           referenceLabel="Planned"
         />
-      </Card>
-      <DonutCard>
-        <AppText role="heading" variant="itemTitle">
-          {DONUT_TITLE}
-        </AppText>
+      </ChartCard>
+      <ChartCard title={DONUT_TITLE}>
         {pairs.some(({ amount }) => amount > 0) ? (
           <DonutChart label={DONUT_TITLE} slices={pairs} />
         ) : (
@@ -71,7 +65,7 @@ function Analytics({
             money goes.
           </AppText>
         )}
-      </DonutCard>
+      </ChartCard>
     </Cards>
   );
 }
@@ -80,8 +74,4 @@ export default memo(Analytics);
 
 const Cards = styled.View`
   gap: ${CARD_GAP}px;
-`;
-
-const DonutCard = styled(Card)`
-  gap: ${spacing.md}px;
 `;

@@ -4,12 +4,10 @@ import ColorDot from '../../../components/display/ColorDot';
 import FittedText from '../../../components/display/FittedText';
 import ProgressBar from '../../../components/display/ProgressBar';
 import { useMoneyFormat } from '../../../context/MoneyFormatContext';
-import {
-  getExcess,
-  type CategoryOverview,
-} from '../../../domain/budget/overview';
+import type { CategoryOverview } from '../../../domain/budget/overview';
 import { getSeriesColor } from '../../../theme/theme';
 import { CARD_INSET, spacing } from '../../../theme/tokens';
+import { describeExcess } from '../../../utils/excess';
 import { getRatio } from '../../../utils/money';
 import { formatCount } from '../../../utils/text';
 
@@ -30,7 +28,7 @@ export default function CategoryFigures({
   const { format } = useMoneyFormat();
   const width = cardWidth - 2 * CARD_INSET;
   const color = getSeriesColor(theme, colorIndex);
-  const excess = getExcess(spent, planned);
+  const excessText = describeExcess(spent, planned, format);
   return (
     <>
       <NameLine>
@@ -64,16 +62,16 @@ export default function CategoryFigures({
       <BarFrame>
         <ProgressBar
           ratio={getRatio(spent, planned)}
-          color={excess > 0 ? theme.colors.error : color}
+          color={excessText ? theme.colors.error : color}
         />
       </BarFrame>
       <Footer>
         <AppText variant="caption" color="onSurfaceVariant">
           {formatCount(itemCount, 'item')}
         </AppText>
-        {excess > 0 && (
+        {excessText !== undefined && (
           <FittedText variant="caption" color="error" width={width}>
-            {`Over by ${format(excess)}`}
+            {excessText}
           </FittedText>
         )}
       </Footer>

@@ -2,14 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import styled from 'styled-components/native';
 import Touchable from '../../../components/controls/Touchable';
 import { glassSurface } from '../../../components/layout/Card';
+import { useCardColumns } from '../../../components/layout/useCardColumns';
 import { useMoneyFormat } from '../../../context/MoneyFormatContext';
-import {
-  getExcess,
-  type CategoryOverview,
-} from '../../../domain/budget/overview';
+import type { CategoryOverview } from '../../../domain/budget/overview';
 import { CARD_GAP, spacing } from '../../../theme/tokens';
+import { getExcess } from '../../../utils/excess';
 import { formatCount } from '../../../utils/text';
-import { useCardColumns } from '../useCardColumns';
 import CategoryFigures from './CategoryFigures';
 
 /** One row of the category grid. */

@@ -39,7 +39,7 @@ function getCellStyle(column: SortColumn, amountWidth: number): ViewStyle {
     case 'paid':
       return { width: PAID_COLUMN_WIDTH, justifyContent: 'center' };
     case 'planned':
-      // Gives way to the sort arrow of Category on a narrow screen.
+      // Shrinks to fit the sort arrow of Category on a narrow screen.
       return {
         width: amountWidth,
         flexDirection: 'row-reverse',

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useCardColumns } from '../../../components/layout/useCardColumns';
 import {
   listItemsByName,
   sortItems,
@@ -8,7 +9,6 @@ import {
 import type { CategoryOverview } from '../../../domain/budget/overview';
 import type { Settings } from '../../../domain/settings/schemas';
 import { splitIntoBatches } from '../../../utils/batches';
-import { useCardColumns } from '../useCardColumns';
 
 export type ViewMode = Settings['budgetViewMode'];
 

@@ -11,7 +11,7 @@ import { MINOR_UNITS_PER_UNIT, type MinorUnits } from '../../../utils/money';
 // Widths at a font scale of 1, which fit the column headings with their sort arrow.
 const MIN_NAME_WIDTH = 104;
 const MIN_AMOUNT_WIDTH = 62;
-/** Amounts shrink this far before the columns give way to stacked rows. */
+/** The smallest scale of an amount in a column; below it, rows are stacked. */
 const MIN_FIGURE_SCALE = 0.8;
 
 export const PAID_COLUMN_WIDTH = sizes.touchTarget + spacing.xs;

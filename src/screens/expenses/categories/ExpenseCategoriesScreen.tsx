@@ -1,10 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { Fragment, useMemo } from 'react';
+import { useMemo } from 'react';
 import IconButton from '../../../components/controls/IconButton';
 import ListRow from '../../../components/controls/ListRow';
 import IconTile from '../../../components/display/IconTile';
-import Divider from '../../../components/layout/Divider';
-import RowGroup from '../../../components/layout/RowGroup';
+import DividedGroup from '../../../components/layout/DividedGroup';
 import Screen from '../../../components/layout/Screen';
 import ScrollBody from '../../../components/layout/ScrollBody';
 import StackHeader from '../../../components/layout/StackHeader';
@@ -34,25 +33,23 @@ export default function ExpenseCategoriesScreen() {
         />
       </StackHeader>
       <ScrollBody>
-        <RowGroup>
-          {categories.map(({ id, name, icon, color, record }, index) => (
-            <Fragment key={id}>
-              {index > 0 && <Divider />}
-              <ListRow
-                title={name}
-                subtitle={formatCount(
-                  expensesByCategory.get(id)?.length ?? 0,
-                  'expense',
-                )}
-                leading={<IconTile icon={icon} color={color} />}
-                hasChevron
-                onPress={() =>
-                  openSheet(<ExpenseCategorySheet category={record} />)
-                }
-              />
-            </Fragment>
+        <DividedGroup>
+          {categories.map(({ id, name, icon, color, record }) => (
+            <ListRow
+              key={id}
+              title={name}
+              subtitle={formatCount(
+                expensesByCategory.get(id)?.length ?? 0,
+                'expense',
+              )}
+              leading={<IconTile icon={icon} color={color} />}
+              hasChevron
+              onPress={() =>
+                openSheet(<ExpenseCategorySheet category={record} />)
+              }
+            />
           ))}
-        </RowGroup>
+        </DividedGroup>
       </ScrollBody>
     </Screen>
   );

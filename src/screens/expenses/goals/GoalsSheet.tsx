@@ -36,7 +36,7 @@ export default function GoalsSheet() {
     ({ value }) => value !== month && form.invalidMonths.includes(value),
   );
 
-  function getAdvice(): string {
+  function getHintText(): string {
     if (invalidSegment) {
       return `An amount under “${invalidSegment.label}” needs correcting.`;
     }
@@ -75,7 +75,7 @@ export default function GoalsSheet() {
         onChange={setMonth}
       />
       <Callout icon={Info} isWarning={invalidSegment !== undefined}>
-        {getAdvice()}
+        {getHintText()}
       </Callout>
       <GoalFields
         form={form}

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import ChartCard from '../../../components/charts/ChartCard';
 import DonutChart from '../../../components/charts/DonutChart';
 import PairedBarChart from '../../../components/charts/PairedBarChart';
 import { useMoneyFormat } from '../../../context/MoneyFormatContext';
@@ -7,7 +8,6 @@ import { compareCategoryTotals } from '../../../domain/expenses/insights';
 import { addMonths, formatDate, type MonthKey } from '../../../utils/dates';
 import { useStyledCategories } from '../categories/useStyledCategories';
 import { describeChange } from './describeChange';
-import InsightCard from './InsightCard';
 
 /** The share of each category in `month`, and its amount beside that of the previous month. */
 export default function CategoryCards({ month }: { month: MonthKey }) {
@@ -34,17 +34,17 @@ export default function CategoryCards({ month }: { month: MonthKey }) {
   }));
   return (
     <>
-      <InsightCard title="By category">
+      <ChartCard title="By category">
         <DonutChart label="Spending by category" slices={pairs} />
-      </InsightCard>
-      <InsightCard>
+      </ChartCard>
+      <ChartCard>
         <PairedBarChart
           title="Month on month"
           pairs={pairs}
           amountLabel={formatDate(month, 'MMM')}
           referenceLabel={formatDate(previousMonth, 'MMM')}
         />
-      </InsightCard>
+      </ChartCard>
     </>
   );
 }

@@ -1,6 +1,7 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useMemo } from 'react';
 import { useTheme } from 'styled-components/native';
+import ChartCard from '../../../components/charts/ChartCard';
 import CumulativeLineChart from '../../../components/charts/CumulativeLineChart';
 import MonthlyColumnChart from '../../../components/charts/MonthlyColumnChart';
 import Button from '../../../components/controls/Button';
@@ -23,7 +24,6 @@ import { addMonths, formatDate, getDayCount } from '../../../utils/dates';
 import { OVERALL_SERIES_INDEX } from '../categories/useStyledCategories';
 import ExpenseSheet from '../form/ExpenseSheet';
 import CategoryCards from './CategoryCards';
-import InsightCard from './InsightCard';
 import OverviewCard from './OverviewCard';
 
 export default function ExpenseInsightsScreen() {
@@ -50,7 +50,7 @@ export default function ExpenseInsightsScreen() {
         <OverviewCard month={month} total={monthTotal} trend={trend} />
         {monthTotal > 0 ? (
           <>
-            <InsightCard title="Through the month">
+            <ChartCard title="Through the month">
               <CumulativeLineChart
                 current={{
                   label: formatDate(month, 'MMM'),
@@ -64,7 +64,7 @@ export default function ExpenseInsightsScreen() {
                 goal={findGoalAmount(goals, month, null)}
                 color={color}
               />
-            </InsightCard>
+            </ChartCard>
             <CategoryCards month={month} />
           </>
         ) : (
@@ -81,13 +81,13 @@ export default function ExpenseInsightsScreen() {
           </EmptyState>
         )}
         {monthTotals.some(({ total }) => total > 0) && (
-          <InsightCard title="Last 12 months">
+          <ChartCard title="Last 12 months">
             <MonthlyColumnChart
               columns={monthTotals}
               average={getMonthlyAverage(monthTotals, today)}
               color={color}
             />
-          </InsightCard>
+          </ChartCard>
         )}
       </ScrollBody>
     </Screen>

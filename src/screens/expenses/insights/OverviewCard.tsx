@@ -1,6 +1,8 @@
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
+import ChartCard from '../../../components/charts/ChartCard';
 import Callout from '../../../components/display/Callout';
+import FigurePair from '../../../components/display/FigurePair';
 import { useMoneyFormat } from '../../../context/MoneyFormatContext';
 import { useAppStore } from '../../../context/StoreContext';
 import type { SpendingTrend } from '../../../domain/expenses/insights';
@@ -11,10 +13,8 @@ import {
   type MonthKey,
 } from '../../../utils/dates';
 import type { MinorUnits } from '../../../utils/money';
-import FigurePair from '../FigurePair';
 import MonthSwitcher from '../MonthSwitcher';
 import { describeChange } from './describeChange';
-import InsightCard from './InsightCard';
 
 interface OverviewCardProps {
   month: MonthKey;
@@ -33,7 +33,7 @@ export default function OverviewCard({
   const previousName = formatDate(addMonths(month, -1), 'MMMM');
   const periodText = `${isCurrent ? 'by this day in' : 'in'} ${previousName}`;
   return (
-    <InsightCard>
+    <ChartCard>
       <MonthSwitcher />
       <FigurePair
         figures={[
@@ -46,6 +46,6 @@ export default function OverviewCard({
           {describeChange(spent, previousSpent, periodText, moneyFormat)}
         </Callout>
       )}
-    </InsightCard>
+    </ChartCard>
   );
 }

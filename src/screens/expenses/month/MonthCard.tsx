@@ -59,7 +59,7 @@ export default function MonthCard({ month, monthExpenses }: MonthCardProps) {
   );
   const describeCategory = (progress: CategoryProgress<StyledCategory>) =>
     describeGoal(progress.category, progress, moneyFormat);
-  const isCrowded = rings.length > 1;
+  const isCenterSmall = rings.length > 1;
 
   return (
     <Container>
@@ -69,10 +69,10 @@ export default function MonthCard({ month, monthExpenses }: MonthCardProps) {
       ) : (
         <RingSummary rings={[overall, ...rings.map(describeCategory)]}>
           {goal === undefined ? (
-            <SetGoalButton variant={isCrowded ? 'caption' : 'control'} />
+            <SetGoalButton variant={isCenterSmall ? 'caption' : 'control'} />
           ) : (
             <FittedText
-              variant={isCrowded ? 'itemTitle' : 'figure'}
+              variant={isCenterSmall ? 'itemTitle' : 'figure'}
               color={spent > goal ? 'error' : 'onSurface'}
               align="center"
             >

@@ -1,4 +1,5 @@
 import type { LabelledRing } from '../../../components/rings/RingLegendRow';
+import { describeExcess } from '../../../utils/excess';
 import {
   getRatio,
   type MinorUnits,
@@ -19,8 +20,7 @@ export function describeGoal(
 ): LabelledRing {
   let detailText = 'spent';
   if (goal !== undefined) {
-    detailText =
-      spent > goal ? `Over by ${format(spent - goal)}` : `/ ${format(goal)}`;
+    detailText = describeExcess(spent, goal, format) ?? `/ ${format(goal)}`;
   }
   return {
     key: subject.id,

@@ -1,12 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
-import { Fragment } from 'react';
 import Button from '../../../components/controls/Button';
 import IconButton from '../../../components/controls/IconButton';
 import EmptyState from '../../../components/display/EmptyState';
+import FigurePair from '../../../components/display/FigurePair';
 import Card from '../../../components/layout/Card';
-import Divider from '../../../components/layout/Divider';
-import RowGroup from '../../../components/layout/RowGroup';
+import DividedGroup from '../../../components/layout/DividedGroup';
 import Screen from '../../../components/layout/Screen';
 import ScrollBody from '../../../components/layout/ScrollBody';
 import Section from '../../../components/layout/Section';
@@ -20,7 +19,6 @@ import {
 } from '../../../domain/expenses/recurrence';
 import { findRecord } from '../../../utils/records';
 import { useStyledCategories } from '../categories/useStyledCategories';
-import FigurePair from '../FigurePair';
 import ExpenseSheet from '../form/ExpenseSheet';
 import RecurringExpenseRow from './RecurringExpenseRow';
 
@@ -71,19 +69,20 @@ export default function RecurringExpensesScreen() {
             />
           </Card>
           <Section title="Coming up">
-            <RowGroup>
-              {sortByNextDate(rules).map((rule, index) => {
+            <DividedGroup>
+              {sortByNextDate(rules).flatMap(rule => {
                 const category = findRecord(categories, rule.categoryId);
-                return (
-                  <Fragment key={rule.id}>
-                    {index > 0 && <Divider />}
-                    {category && (
-                      <RecurringExpenseRow rule={rule} category={category} />
-                    )}
-                  </Fragment>
+                return category ? (
+                  <RecurringExpenseRow
+                    key={rule.id}
+                    rule={rule}
+                    category={category}
+                  />
+                ) : (
+                  []
                 );
               })}
-            </RowGroup>
+            </DividedGroup>
           </Section>
         </ScrollBody>
       )}

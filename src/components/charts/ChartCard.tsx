@@ -1,10 +1,10 @@
 import type { PropsWithChildren } from 'react';
 import styled from 'styled-components/native';
-import AppText from '../../../components/display/AppText';
-import Card from '../../../components/layout/Card';
-import { spacing } from '../../../theme/tokens';
+import AppText from '../display/AppText';
+import Card from '../layout/Card';
+import { spacing } from '../../theme/tokens';
 
-export default function InsightCard({
+export default function ChartCard({
   title,
   children,
 }: PropsWithChildren<{ title?: string }>) {

@@ -1,12 +1,12 @@
 import styled from 'styled-components/native';
-import AppText from '../../../components/display/AppText';
-import FittedText from '../../../components/display/FittedText';
-import { useMoneyFormat } from '../../../context/MoneyFormatContext';
-import type { ColorToken } from '../../../theme/palettes';
-import type { TextVariant } from '../../../theme/typography';
-import type { MinorUnits } from '../../../utils/money';
+import { useMoneyFormat } from '../../context/MoneyFormatContext';
+import type { ColorToken } from '../../theme/palettes';
+import type { TextVariant } from '../../theme/typography';
+import type { MinorUnits } from '../../utils/money';
+import AppText from './AppText';
+import FittedText from './FittedText';
 
-interface FigureProps {
+interface AmountFigureProps {
   label: string;
   amount: MinorUnits;
   width: number;
@@ -15,13 +15,13 @@ interface FigureProps {
 }
 
 /** An amount under its label, read by screen readers as one element. */
-export default function Figure({
+export default function AmountFigure({
   label,
   amount,
   width,
   variant,
   color,
-}: FigureProps) {
+}: AmountFigureProps) {
   const amountText = useMoneyFormat().format(amount);
   return (
     <Container
