@@ -13,6 +13,9 @@ import { LinkReferencesContext } from './markdown/LinkReferencesContext';
 import NoteHeading from './NoteHeading';
 import { useNoteDocument } from './useNoteDocument';
 
+/** Rows are short. At FlashList's default of two for each pass, the first screen takes about ten layout passes. */
+const FIRST_RENDER = { initialDrawBatchSize: 16 };
+
 interface NoteContentProps {
   note: Note;
   onEdit: () => void;
@@ -33,6 +36,7 @@ export default function NoteContent({ note, onEdit }: NoteContentProps) {
       <FlashList
         data={document.rows}
         getItemType={getRowType}
+        overrideProps={FIRST_RENDER}
         renderItem={({ item }) => (
           <DocumentRow
             row={item}
