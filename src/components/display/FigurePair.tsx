@@ -1,9 +1,9 @@
 import styled from 'styled-components/native';
-import { CARD_INSET, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import type { TextVariant } from '../../theme/typography';
 import type { MinorUnits } from '../../utils/money';
-import { useCardColumns } from '../layout/useCardColumns';
 import AmountFigure from './AmountFigure';
+import { useFigureWidth } from './useFigureWidth';
 
 interface Figure {
   label: string;
@@ -15,9 +15,9 @@ interface FigurePairProps {
   variant?: TextVariant;
 }
 
-/** Two amounts in a full-width card, aligned with the columns of `useCardColumns`. */
+/** Two amounts in a full-width card, side by side if they fit. */
 export default function FigurePair({ figures, variant }: FigurePairProps) {
-  const width = useCardColumns().cardWidth - 2 * CARD_INSET;
+  const width = useFigureWidth(figures);
   return (
     <Container>
       {figures.map(figure => (

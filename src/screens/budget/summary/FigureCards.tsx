@@ -1,9 +1,9 @@
 import styled from 'styled-components/native';
 import AmountFigure from '../../../components/display/AmountFigure';
+import { useFigureWidth } from '../../../components/display/useFigureWidth';
 import Card from '../../../components/layout/Card';
-import { useCardColumns } from '../../../components/layout/useCardColumns';
 import type { ProjectOverview } from '../../../domain/budget/overview';
-import { CARD_GAP, CARD_INSET, spacing } from '../../../theme/tokens';
+import { CARD_GAP, spacing } from '../../../theme/tokens';
 import { getRemainingColor } from './remainingColor';
 
 export default function FigureCards({
@@ -11,7 +11,6 @@ export default function FigureCards({
 }: {
   overview: ProjectOverview;
 }) {
-  const { cardWidth } = useCardColumns();
   const figures = [
     { label: 'Total budget', amount: totalBudget },
     { label: 'Planned', amount: planned },
@@ -22,11 +21,12 @@ export default function FigureCards({
       color: getRemainingColor(remaining),
     },
   ];
+  const width = useFigureWidth(figures);
   return (
     <Grid>
       {figures.map(figure => (
         <FigureCard key={figure.label}>
-          <AmountFigure {...figure} width={cardWidth - 2 * CARD_INSET} />
+          <AmountFigure {...figure} width={width} />
         </FigureCard>
       ))}
     </Grid>
