@@ -22,7 +22,9 @@ export const PHONE_VIEWPORT = { width: 390, height: 844 };
 export const SHARED_CONFIG = {
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
-  workers: process.env.CI ? 2 : 1,
+  workers: '50%',
+  // A repeated test is listed as flaky in the report.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 10_000 },
