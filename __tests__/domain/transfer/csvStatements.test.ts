@@ -107,6 +107,18 @@ describe('a statement with one purchase and one row that is not spending', () =>
       '2027-01-16,Pay,50,',
     ],
     [
+      'a statement with a dated closing balance',
+      'Date,Description,Amount',
+      '2027-01-15,Tea,-1204.20',
+      '2027-01-31,Closing Balance,-1204.20',
+    ],
+    [
+      'a spreadsheet with a dated total',
+      'Date,Note,Amount',
+      '2027-01-15,Tea,1204.20',
+      '2027-01-31,Total,1204.20',
+    ],
+    [
       'a spreadsheet with unit prices',
       'Date,Item,Quantity,Price,Total',
       '2027-01-15,Tea,2,$602.10,"$1,204.20"',

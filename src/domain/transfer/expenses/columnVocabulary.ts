@@ -35,6 +35,10 @@ export const STATUS_HEADER_NAMES = splitList('status, state, statut, estado');
 const INCOME_HEADER = /\b(credito?|deposits?|income|received|haben)\b| in$/;
 const SPENDING_HEADER = /\b(debito?|withdrawals?|expenses?|soll|out)\b/;
 
+/** The whole description of a row that sums up other rows. */
+const SUMMARY_LABEL =
+  /^((sub|grand |monthly )?total|(opening|closing|beginning|starting|ending|previous|new) balance( as of.*)?|balance( (brought|carried) forward)?|summe|gesamt|(anfangs|end)?saldo( anterior| inicial| final| do dia)?|(ancien |nouveau )?solde):?$/i;
+
 /** What the value of a direction or status column says about its row. */
 type RowKind = 'income' | 'spending' | 'failed';
 
@@ -78,4 +82,8 @@ export function isIncomeHeader(foldedHeader: string): boolean {
 
 export function getRowKind(cell: string): RowKind | 'unknown' {
   return ROW_KINDS.get(foldWords(cell)) ?? 'unknown';
+}
+
+export function isSummaryLabel(description: string): boolean {
+  return SUMMARY_LABEL.test(description);
 }

@@ -10,6 +10,7 @@ import { findNamedColumn, type ColumnMapping } from './columnMatching';
 import {
   CURRENCY_HEADER_NAMES,
   getRowKind,
+  isSummaryLabel,
   STATUS_HEADER_NAMES,
 } from './columnVocabulary';
 import type { ExpenseTable } from './expenseTable';
@@ -84,6 +85,7 @@ export function createRowReader(
     const dateText = getCell(cells, columns.date);
     const amountText = getCell(cells, columns.amount);
     const note = readText(getCell(cells, columns.note));
+    const categoryName = readText(getCell(cells, columns.category));
     const dateReadings = readDate(dateText);
     const amountCell = readAmount(amountText);
 
@@ -99,6 +101,9 @@ export function createRowReader(
     }
     if (amountText === '') {
       return createRowRemark(rowNumber, note, 'No amount');
+    }
+    if (categoryName === '' && isSummaryLabel(note)) {
+      return createRowRemark(rowNumber, note, 'A total or a balance');
     }
     if (readKind(getCell(cells, statusColumn)) === 'failed') {
       return createRowRemark(rowNumber, note || amountText, FAILED_REASON);
@@ -119,7 +124,7 @@ export function createRowReader(
       amountCell,
       currency:
         amountCell.currency || readCurrency(getCell(cells, currencyColumn)),
-      categoryName: readText(getCell(cells, columns.category)),
+      categoryName,
       note,
     };
   };
