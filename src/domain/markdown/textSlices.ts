@@ -19,13 +19,13 @@ function sliceLongLine(line: string): TextSlice[] {
   const slices: TextSlice[] = [];
   let start = 0;
   while (start < line.length) {
-    const window = truncateText(line.slice(start), MAX_SLICE_LENGTH);
-    const isLast = start + window.length === line.length;
-    const wordEnd = window.lastIndexOf(' ') + 1;
+    const candidate = truncateText(line.slice(start), MAX_SLICE_LENGTH);
+    const isLast = start + candidate.length === line.length;
+    const wordEnd = candidate.lastIndexOf(' ') + 1;
     const text =
       !isLast && wordEnd > MAX_SLICE_LENGTH / 2
-        ? window.slice(0, wordEnd)
-        : window;
+        ? candidate.slice(0, wordEnd)
+        : candidate;
     slices.push({ text, isPartialLine: true });
     start += text.length;
   }
