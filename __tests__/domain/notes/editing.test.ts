@@ -70,6 +70,9 @@ describe('toolbar formats', () => {
 
   it.each<[Format, string, string]>([
     ['bold', '«**big**»', '«big»'],
+    ['bold', '__«big»__', '«big»'],
+    ['italic', 'a _b|ig_ day', 'a b|ig day'],
+    ['italic', 'é_«big»_é', 'é_*«big»*_é'],
     ['bold', '«a **big** day»', '**«a big day»**'],
     ['bold', '**a b«ig** day»', '**a b«ig day»**'],
     ['bold', '**big|**', '**big**|'],

@@ -5,7 +5,7 @@ export const EMPHASIS_MARKERS = { bold: '**', italic: '*' };
 
 export type Emphasis = keyof typeof EMPHASIS_MARKERS;
 
-/** An emphasised range. `start` and `end` include its runs of asterisks. */
+/** An emphasised range. `start` and `end` include its runs of markers. */
 export interface EmphasisSpan {
   start: number;
   contentStart: number;
@@ -13,21 +13,26 @@ export interface EmphasisSpan {
   end: number;
 }
 
-const ASTERISK_RUN = /\*+/g;
+/** Runs of asterisks, and runs of underscores that are not inside a word such as `snake_case`. */
+const MARKER_RUN_PATTERNS = [
+  /\*+/g,
+  /(?<![\p{L}\p{N}_])_+|_+(?![\p{L}\p{N}_])/gu,
+];
 
-/** Three asterisks mark both bold and italic. */
+/** Three markers mark both bold and italic. */
 function marksEmphasis(runLength: number, emphasis: Emphasis): boolean {
   return emphasis === 'bold' ? runLength >= 2 : runLength % 2 === 1;
 }
 
-export function listEmphasisSpans(
+function pairMarkerRuns(
   line: Line,
   emphasis: Emphasis,
+  runPattern: RegExp,
 ): EmphasisSpan[] {
   const prefixLength = parseLinePrefix(line.text).length;
   const spans: EmphasisSpan[] = [];
   let opening: Pick<EmphasisSpan, 'start' | 'contentStart'> | undefined;
-  for (const { 0: run, index } of line.text.matchAll(ASTERISK_RUN)) {
+  for (const { 0: run, index } of line.text.matchAll(runPattern)) {
     if (index < prefixLength || !marksEmphasis(run.length, emphasis)) {
       continue;
     }
@@ -41,6 +46,15 @@ export function listEmphasisSpans(
     }
   }
   return spans;
+}
+
+export function listEmphasisSpans(
+  line: Line,
+  emphasis: Emphasis,
+): EmphasisSpan[] {
+  return MARKER_RUN_PATTERNS.flatMap(pattern =>
+    pairMarkerRuns(line, emphasis, pattern),
+  ).sort((left, right) => left.start - right.start);
 }
 
 /** Returns the markers around a cursor that has nothing between them yet, as in `**|**`. */
