@@ -14,7 +14,7 @@ function openSettings(page: Page) {
   return page.getByRole('tab', { name: 'Settings' }).tap();
 }
 
-async function deleteNote(page: Page, title: string) {
+async function removeNote(page: Page, title: string) {
   await page.getByText(title, { exact: true }).tap();
   await getButton(page, 'Delete').tap();
   await page
@@ -31,8 +31,8 @@ test('acceptance: deleted notes return from an exported backup', async ({
   const file = await readDownload(getButton(page, 'Export backup'));
   expect(file.name).toMatch(/^ringleaf-backup-\d{4}-\d\d-\d\d\.json$/);
   await getButton(page, 'Back').tap();
-  await deleteNote(page, 'Recipes');
-  await deleteNote(page, 'Ideas');
+  await removeNote(page, 'Recipes');
+  await removeNote(page, 'Ideas');
   await expect(page.getByText('No notes yet')).toBeVisible();
 
   await openSettings(page);

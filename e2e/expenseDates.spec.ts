@@ -2,11 +2,11 @@ import type { Page } from '@playwright/test';
 import { buildAppData, buildExpense } from '../test/factories';
 import { restartApp, setAppVisibility } from './support/app';
 import {
-  getButton,
   getExpenseRows,
   openExpensesAt,
   openExpensesPage,
 } from './support/expenses';
+import { getButton } from './support/locators';
 import { expect, test } from './support/test';
 
 async function addExpense(page: Page, ...chipNames: string[]) {

@@ -3,12 +3,12 @@ import type { AppData } from '../src/domain/appData';
 import { buildAppData, buildExpense, buildGoal } from '../test/factories';
 import { openApp, restartApp } from './support/app';
 import {
-  getButton,
   getExpenseRows,
   openExpensesAt,
   openExpensesPage,
   swipeRowOpen,
 } from './support/expenses';
+import { getButton } from './support/locators';
 import { expect, test } from './support/test';
 import { dragByTouch } from './support/touch';
 

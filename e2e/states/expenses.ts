@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 import { defineStates } from '../screenshots/defineStates';
 import {
-  getButton,
   getExpenseRows,
   openExpensesPage,
   swipeRowOpen,
 } from '../support/expenses';
+import { getButton } from '../support/locators';
 
 type Step = string | ((page: Page) => Promise<unknown>);
 

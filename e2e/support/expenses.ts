@@ -1,13 +1,10 @@
 import type { Locator, Page } from '@playwright/test';
 import { openApp, type OpenAppOptions } from './app';
+import { getButton } from './locators';
 import { dragByTouch } from './touch';
 
 /** Chromium sends no click for a tap that closely follows a flick. */
 const TAP_SUPPRESSION_DURATION_MS = 700;
-
-export function getButton(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole('button', { name, exact: true });
-}
 
 export async function openExpensesPage(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Expenses' }).tap();
