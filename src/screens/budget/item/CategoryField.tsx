@@ -1,7 +1,6 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { useTheme } from 'styled-components/native';
 import Chip from '../../../components/controls/Chip';
-import ChipField from '../../../components/fields/ChipField';
+import CategoryChipField from '../../../components/fields/CategoryChipField';
 import CategoryNameSheet from '../../../components/overlays/CategoryNameSheet';
 import { useOverlays } from '../../../components/overlays/OverlayContext';
 import { useAppStore } from '../../../context/StoreContext';
@@ -51,29 +50,22 @@ export default function CategoryField({
     );
   }
 
+  const selectedIndex = choices.findIndex(
+    choice => choice.id === value?.id && choice.name === value.name,
+  );
   return (
-    <ChipField label="Category">
-      {choices.map((choice, index) => {
-        const isSelected =
-          choice.id === value?.id && choice.name === value.name;
-        return (
-          <Chip
-            key={choice.id ?? choice.name}
-            label={choice.name}
-            accentColor={
-              choice.id === null ? undefined : getSeriesColor(theme, index)
-            }
-            isSelected={isSelected}
-            onPress={() => onChange(isSelected ? null : choice)}
-          />
-        );
-      })}
-      <Chip
-        label="New"
-        accessibilityLabel="New category"
-        icon={Plus}
-        onPress={openNameSheet}
-      />
-    </ChipField>
+    <CategoryChipField selectedIndex={selectedIndex} onCreate={openNameSheet}>
+      {choices.map((choice, index) => (
+        <Chip
+          key={choice.id ?? choice.name}
+          label={choice.name}
+          accentColor={
+            choice.id === null ? undefined : getSeriesColor(theme, index)
+          }
+          isSelected={index === selectedIndex}
+          onPress={() => onChange(index === selectedIndex ? null : choice)}
+        />
+      ))}
+    </CategoryChipField>
   );
 }

@@ -53,7 +53,8 @@ export default function PaymentFields({
       <Actions>
         <ToggleFrame>
           <Toggle
-            label={`Payment ${ordinal} paid`}
+            label="Paid"
+            accessibilityLabel={`Payment ${ordinal} paid`}
             isOn={payment.paid}
             onChange={paid => onChange({ ...payment, paid })}
           />

@@ -1,15 +1,8 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
-import Chip from '../../../components/controls/Chip';
-import ChipField from '../../../components/fields/ChipField';
+import CategoryChipField from '../../../components/fields/CategoryChipField';
 import { useOverlays } from '../../../components/overlays/OverlayContext';
 import CategoryChip from '../categories/CategoryChip';
 import ExpenseCategorySheet from '../categories/ExpenseCategorySheet';
 import { useStyledCategories } from '../categories/useStyledCategories';
-
-/** Further categories are behind a chip, so that the date and the note stay within reach. */
-const COLLAPSED_CATEGORY_COUNT = 9;
 
 interface CategoryFieldProps {
   categoryId: string;
@@ -22,15 +15,12 @@ export default function CategoryField({
 }: CategoryFieldProps) {
   const { openSheet } = useOverlays();
   const categories = useStyledCategories();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const shownCategories = categories.filter(
-    ({ id }, index) =>
-      isExpanded || index < COLLAPSED_CATEGORY_COUNT || id === categoryId,
-  );
-  const hiddenCount = categories.length - shownCategories.length;
   return (
-    <ChipField label="Category">
-      {shownCategories.map(category => (
+    <CategoryChipField
+      selectedIndex={categories.findIndex(({ id }) => id === categoryId)}
+      onCreate={() => openSheet(<ExpenseCategorySheet onSaved={onChange} />)}
+    >
+      {categories.map(category => (
         <CategoryChip
           key={category.id}
           category={category}
@@ -38,19 +28,6 @@ export default function CategoryField({
           onPress={() => onChange(category.id)}
         />
       ))}
-      {hiddenCount > 0 && (
-        <Chip
-          label={`${hiddenCount} more`}
-          trailingIcon={ChevronDown}
-          onPress={() => setIsExpanded(true)}
-        />
-      )}
-      <Chip
-        label="New"
-        accessibilityLabel="New category"
-        icon={Plus}
-        onPress={() => openSheet(<ExpenseCategorySheet onSaved={onChange} />)}
-      />
-    </ChipField>
+    </CategoryChipField>
   );
 }

@@ -52,8 +52,10 @@ const Row = styled.View`
   gap: ${spacing.sm}px;
 `;
 
+// Without a basis, Yoga measures the row as two lines and leaves the second one blank.
 const Progress = styled.View`
   flex-grow: 1;
+  flex-basis: ${({ theme }) => sizes.touchTarget + spacing.xxxl * theme.fontScale}px;
   flex-direction: row;
   align-items: center;
   gap: ${spacing.sm}px;
