@@ -1,8 +1,7 @@
-import { findRecord } from '../utils/records';
+import { appendNewRecords, findRecord } from '../utils/records';
 import type { AppData } from './appData';
 import { findCategoryByName, type NamedCategory } from './categoryNames';
 import { SEEDED_EXPENSE_CATEGORIES } from './expenses/seededCategories';
-import { appendNewRecords } from './recordIds';
 import { repairReferences } from './repairReferences';
 import { DEFAULT_SETTINGS, type Settings } from './settings/schemas';
 

@@ -1,10 +1,9 @@
-import { findRecord, indexById } from '../utils/records';
+import { collectIds, findRecord, indexById } from '../utils/records';
 import type { AppData } from './appData';
 import { UNCATEGORISED_NAME } from './budget/categories';
 import type { BudgetCategory, Project } from './budget/schemas';
 import { findCategoryByName, type NamedCategory } from './categoryNames';
 import type { ExpenseCategory } from './expenses/schemas';
-import { collectIds } from './recordIds';
 
 const FALLBACK_EXPENSE_CATEGORY: ExpenseCategory = {
   id: 'uncategorised',

@@ -1,5 +1,5 @@
 import type { AppData } from '../domain/appData';
-import { appendNewRecords } from '../domain/recordIds';
+import { appendNewRecords } from '../utils/records';
 import type { AppStore } from './types';
 
 /** Imports only add: a record whose id is already in use is left out. */

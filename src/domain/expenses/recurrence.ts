@@ -5,7 +5,7 @@ import {
   type IsoDate,
 } from '../../utils/dates';
 import type { MinorUnits } from '../../utils/money';
-import { findRecord, sumBy } from '../../utils/records';
+import { collectIds, findRecord, sumBy } from '../../utils/records';
 import { compareStrings } from '../../utils/text';
 import type { AppData } from '../appData';
 import { getDateAfter, listDatesBetween } from './schedule';
@@ -126,7 +126,7 @@ export function addDueOccurrences(
   if (occurrences.length === 0) {
     return data;
   }
-  const expenseIds = new Set(data.expenses.map(({ id }) => id));
+  const expenseIds = collectIds(data.expenses);
   return {
     expenses: data.expenses.concat(
       occurrences.filter(({ id }) => !expenseIds.has(id)),

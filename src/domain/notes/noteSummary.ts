@@ -1,10 +1,10 @@
+import { memoizeByRecord } from '../../utils/memoize';
 import { isTaskChecked, listTasks } from '../markdown/checkboxes';
 import { parseDocument } from '../markdown/parseDocument';
 import { readPlainLines } from '../markdown/plainLines';
 import type { MarkdownDocument } from '../markdown/rows';
 import { truncateText } from '../markdown/textSlices';
 import { getDisplayTitle, type DisplayTitle } from './displayTitle';
-import { memoizeByNote } from './memoizeByNote';
 import { appendLine, PREVIEW_LENGTH } from './previewText';
 import type { Note } from './schemas';
 
@@ -66,4 +66,4 @@ function createNoteSummary(note: Note): NoteSummary {
   };
 }
 
-export const getNoteSummary = memoizeByNote(createNoteSummary);
+export const getNoteSummary = memoizeByRecord(createNoteSummary);

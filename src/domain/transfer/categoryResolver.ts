@@ -1,7 +1,7 @@
+import { memoize } from '../../utils/memoize';
 import type { NamedCategory } from '../categoryNames';
 import { MAX_CATEGORY_NAME_LENGTH } from '../fieldSchemas';
 import { shortenText } from '../fileText';
-import { memoize } from './memoize';
 
 interface CategoryResolver<T> {
   /** Returns the category called `name`, creating it on first use. `name` must not be blank. */

@@ -1,5 +1,4 @@
-import { groupBy, type Identified } from '../../utils/records';
-import { collectIds } from '../recordIds';
+import { collectIds, groupBy, type Identified } from '../../utils/records';
 
 const textEncoder = new TextEncoder();
 

@@ -1,13 +1,13 @@
 import { foldText, includesAllTerms } from '../../../utils/folding';
+import { memoizeByRecord } from '../../../utils/memoize';
 import { yieldToEventLoop } from '../../../utils/scheduling';
-import { memoizeByNote } from '../memoizeByNote';
 import type { Note } from '../schemas';
 
 /** The number of characters folded between two yields to the event loop. */
 const SLICE_CHARACTER_COUNT = 200_000;
 
 /** Returns the folded body and title. Its line numbers are those of the body. */
-export const getSearchText = memoizeByNote(({ body, title }) =>
+export const getSearchText = memoizeByRecord(({ body, title }: Note) =>
   foldText(`${body}\n${title}`),
 );
 

@@ -1,9 +1,9 @@
 import { getCurrentTimestamp } from '../../../utils/dates';
+import { memoize } from '../../../utils/memoize';
 import { MAX_EXPENSE_NOTE_LENGTH, type Expense } from '../../expenses/schemas';
 import { shortenText } from '../../fileText';
 import { getPossibleDates } from '../dateSpellings';
 import type { ImportCandidate, ImportRemark } from '../importReport';
-import { memoize } from '../memoize';
 import { findMostCommon } from '../mostCommon';
 import { hasSign, parseMagnitude } from './amountCells';
 import type { FileConventions } from './conventions';

@@ -1,10 +1,10 @@
+import { memoize } from '../../../utils/memoize';
 import { toQuote } from '../../fileText';
 import { unescapeFormula } from '../csv/formulaEscaping';
 import type { CsvRow } from '../csv/readCsv';
 import { hasDate, readDateCell, type DateReadings } from '../dateSpellings';
 import { createIdDeriver } from '../duplicates';
 import type { ImportRemark } from '../importReport';
-import { memoize } from '../memoize';
 import { readAmountCell, type AmountCell } from './amountCells';
 import { findNamedColumn, type ColumnMapping } from './columnMatching';
 import {

@@ -1,4 +1,5 @@
 import { createId } from '../../../utils/id';
+import { memoize } from '../../../utils/memoize';
 import {
   mapInBatches,
   scaleProgress,
@@ -12,7 +13,6 @@ import { normalizeText } from '../../fileText';
 import { createCategoryResolver } from '../categoryResolver';
 import { isRemark, selectNewRecords, type ImportReport } from '../importReport';
 import { MAX_NEW_EXPENSE_CATEGORY_COUNT } from '../limits';
-import { memoize } from '../memoize';
 import type { ColumnMapping } from './columnMatching';
 import {
   findConventions,
