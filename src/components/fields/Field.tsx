@@ -3,6 +3,7 @@ import styled from 'styled-components/native';
 import { spacing } from '../../theme/tokens';
 import AppText from '../display/AppText';
 import type { StyleableProps } from '../styleable';
+import FieldError from './FieldError';
 
 interface FieldProps extends StyleableProps {
   label?: string;
@@ -24,16 +25,7 @@ export default function Field({
         </AppText>
       )}
       {children}
-      {error !== undefined && (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="secondary"
-          color="error"
-        >
-          {error}
-        </AppText>
-      )}
+      {error !== undefined && <FieldError>{error}</FieldError>}
     </Container>
   );
 }

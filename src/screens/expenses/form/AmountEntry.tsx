@@ -2,6 +2,7 @@ import { useWindowDimensions, View } from 'react-native';
 import styled from 'styled-components/native';
 import AppText from '../../../components/display/AppText';
 import AppTextInput from '../../../components/fields/AppTextInput';
+import FieldError from '../../../components/fields/FieldError';
 import { useMoneyFormat } from '../../../context/MoneyFormatContext';
 import { sizes, spacing } from '../../../theme/tokens';
 import { estimateFigureWidth, typography } from '../../../theme/typography';
@@ -75,17 +76,7 @@ export default function AmountEntry({
           }}
         />
       </View>
-      {error !== undefined && (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="secondary"
-          color="error"
-          align="center"
-        >
-          {error}
-        </AppText>
-      )}
+      {error !== undefined && <FieldError align="center">{error}</FieldError>}
     </View>
   );
 }
