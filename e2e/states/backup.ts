@@ -77,8 +77,7 @@ defineStates([
     fault: 'write-failure',
     hasToast: true,
     open: async page => {
-      await page.getByRole('tab', { name: 'Settings' }).tap();
-      await page.getByText('Gold', { exact: true }).tap();
+      await page.getByRole('radio', { name: 'Compact' }).tap();
       await page.getByText("Some changes aren't saved").waitFor();
     },
   },
