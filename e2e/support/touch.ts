@@ -1,4 +1,4 @@
-import type { Locator } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 const FRAME_DURATION_MS = 16;
 const LONG_PRESS_DURATION_MS = 800;
@@ -12,7 +12,22 @@ interface DragOptions {
   holdDurationMs?: number;
 }
 
-/** Drags one finger from the centre of `target`. The browser scrolls as it does for a real touch. */
+/** Returns a handle whose `isScrolling` is true from a `scroll` event until the next `scrollend`. */
+function observeScrolling(page: Page) {
+  return page.evaluateHandle(() => {
+    const state = { isScrolling: false };
+    // Scroll events of elements do not bubble, so they are captured.
+    addEventListener('scroll', () => (state.isScrolling = true), true);
+    addEventListener('scrollend', () => (state.isScrolling = false), true);
+    return state;
+  });
+}
+
+/**
+ * Drags one finger from the centre of `target`. The browser scrolls as it does for a real touch.
+ * Resolves after momentum scrolling has ended, because Playwright scrolls by itself when it
+ * retries an action on a moving element.
+ */
 export async function dragByTouch(
   target: Locator,
   { deltaX = 0, deltaY = 0, stepCount = 12, holdDurationMs = 0 }: DragOptions,
@@ -24,6 +39,7 @@ export async function dragByTouch(
     return { x: x + width / 2, y: y + height / 2 };
   });
   const page = target.page();
+  const scrollState = await observeScrolling(page);
   const session = await page.context().newCDPSession(page);
   await session.send('Input.dispatchTouchEvent', {
     type: 'touchStart',
@@ -45,6 +61,7 @@ export async function dragByTouch(
     touchPoints: [],
   });
   await session.detach();
+  await page.waitForFunction(state => !state.isScrolling, scrollState);
 }
 
 export function pressAndHold(target: Locator): Promise<void> {
