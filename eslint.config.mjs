@@ -24,6 +24,12 @@ const REACT_IMPORTS = {
   message: 'This layer is independent of React and React Native.',
 };
 
+const FLASH_LIST_IMPORTS = {
+  group: ['@shopify/flash-list'],
+  allowTypeImports: true,
+  message: 'Use VirtualList, which tolerates data that shrinks.',
+};
+
 function banDirectories(directoryNames) {
   return {
     regex: `^(\\.\\.?/)+(src/)?(${directoryNames.join('|')})(/(?!routes$)|$)`,
@@ -121,7 +127,7 @@ export default defineConfig(
     },
   },
   restrictImports(['App.tsx', 'src/**'], []),
-  restrictLayer('screens'),
+  restrictLayer('screens', [FLASH_LIST_IMPORTS]),
   restrictLayer('context'),
   restrictLayer('store', [UI_IMPORTS]),
   restrictLayer('storage', [UI_IMPORTS]),

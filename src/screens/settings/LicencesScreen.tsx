@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import licences from '../../../assets/licences.json';
 import ListRow from '../../components/controls/ListRow';
 import AppText from '../../components/display/AppText';
@@ -7,6 +6,7 @@ import Screen from '../../components/layout/Screen';
 import StackHeader from '../../components/layout/StackHeader';
 import { useOverlays } from '../../components/overlays/OverlayContext';
 import Sheet from '../../components/overlays/Sheet';
+import VirtualList from '../../components/layout/VirtualList';
 import { PAGE_GUTTER } from '../../theme/tokens';
 import { useLayout } from '../../theme/useLayout';
 
@@ -30,7 +30,7 @@ export default function LicencesScreen() {
   return (
     <Screen>
       <StackHeader title="Open-source licences" />
-      <FlashList
+      <VirtualList
         data={licences}
         keyExtractor={({ name }) => name}
         contentContainerStyle={{

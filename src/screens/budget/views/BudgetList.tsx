@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type PropsWithChildren } from 'react';
 import styled from 'styled-components/native';
+import VirtualList from '../../../components/layout/VirtualList';
 import {
   DEFAULT_SORT_ORDER,
   getNextSortOrder,
@@ -79,7 +79,7 @@ export default function BudgetList({
   }
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={rows}
       getItemType={row => row.kind}

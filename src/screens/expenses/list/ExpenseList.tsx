@@ -1,5 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import VirtualList from '../../../components/layout/VirtualList';
 import {
   listDayEntries,
   type DayEntry,
@@ -109,7 +110,7 @@ export default function ExpenseList({
   }
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={entries}
       renderItem={renderEntry}

@@ -1,11 +1,8 @@
-import {
-  FlashList,
-  type FlashListRef,
-  type ListRenderItemInfo,
-} from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, useLayoutEffect, useRef } from 'react';
 import styled from 'styled-components/native';
 import AppText from '../../../components/display/AppText';
+import VirtualList from '../../../components/layout/VirtualList';
 import { useAppStore } from '../../../context/StoreContext';
 import type { NoteFilter } from '../../../domain/notes/noteList';
 import type { Note } from '../../../domain/notes/schemas';
@@ -66,7 +63,7 @@ function NoteList({ notes, filter, terms }: NoteListProps) {
           {formatCount(notes.length, 'note')}
         </ResultCount>
       )}
-      <FlashList
+      <VirtualList
         // Measured heights are valid for one layout only.
         key={`${layout}-${isGrid}`}
         ref={listRef}

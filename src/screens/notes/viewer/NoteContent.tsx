@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useMemo } from 'react';
 import Button from '../../../components/controls/Button';
 import EmptyState from '../../../components/display/EmptyState';
+import VirtualList from '../../../components/layout/VirtualList';
 import { isRowChecked } from '../../../domain/markdown/checkboxes';
 import type { MarkdownRow } from '../../../domain/markdown/rows';
 import { getDisplayTitle } from '../../../domain/notes/displayTitle';
@@ -33,7 +33,7 @@ export default function NoteContent({ note, onEdit }: NoteContentProps) {
 
   return (
     <LinkReferencesContext value={document.references}>
-      <FlashList
+      <VirtualList
         data={document.rows}
         getItemType={getRowType}
         overrideProps={FIRST_RENDER}
