@@ -85,6 +85,7 @@ describe('toolbar formats', () => {
     ['quote', '> > a|', '> a|'],
     ['codeBlock', '```j|s\r\npwd\r\n```\r\nb', '|pwd\r\nb'],
     ['codeBlock', '```\n```|', '|'],
+    ['codeBlock', '> ```\n> a|\nb\n```\nc\n```', '> a|\nb\n```\nc\n```'],
     ['codeBlock', '~~~\npw|d', 'pw|d'],
     ['codeBlock', '```\na\n```\n|', '```\na\n```\n```\n|\n```'],
   ])('toggles %s on the formatted text %j', (format, before, after) => {
@@ -99,6 +100,11 @@ describe('toolbar formats', () => {
     ['- [x] a|', ['checklist']],
     ['* a|', ['list']],
     ['```\n# a|\n```', ['codeBlock']],
+    ['> ```\n> # a|\n\nb', ['codeBlock']],
+    ['> ```\n> a\n\n- b|', ['list']],
+    ['> > ```\n> b|', ['quote']],
+    ['> ```\n> a\n```\n- b|\n```', ['codeBlock']],
+    ['```\n> ```\n- a|\n```', ['codeBlock']],
   ])('reports the active formats of %j', (notation, expected) => {
     expect(listActiveFormats(parseSelection(notation))).toEqual(expected);
   });

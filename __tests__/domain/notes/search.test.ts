@@ -77,6 +77,7 @@ describe('passages', () => {
       '…that come first. The café',
     ],
     ['ßßß\n```\nx = a * b * c_d\n```', 'c_d', 'x = a * b * c_d'],
+    ['> ```\n> a\n\nBuy **milk**', 'milk', 'Buy milk'],
     ['[Docs](https://example.com)', 'example', '[Docs](https://example.com)'],
     ['Trip notes\nBy train', 'trip train', 'By train'],
     ['## Day one ##\n| Tram | 3 |', 'day', 'Day one · Tram · 3'],

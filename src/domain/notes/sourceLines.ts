@@ -11,8 +11,19 @@ export interface SourceLine {
   end: number;
 }
 
-type Classification = Pick<SourceLine, 'kind' | 'content'>;
-type LineClassifier = (line: string) => Classification;
+interface Fence {
+  /** The run of backticks or tildes. */
+  marker: string;
+  /** The number of quotes around the code block. */
+  quoteDepth: number;
+}
+
+interface Classification extends Pick<SourceLine, 'kind' | 'content'> {
+  /** The fence that is open after the line. */
+  openFence?: Fence;
+}
+
+type ScannedLine = SourceLine & Classification;
 
 const CONTAINER_MARKERS =
   /^(?:[ \t]*(?:>|(?:[-*+]|\d{1,9}[.)])(?=\s|$))){0,100}\s*/;
@@ -21,39 +32,45 @@ const OPENING_FENCE = /^(?:`{3,}(?!.*`)|~{3,})/;
 const QUOTE_MARKERS = /^[\s>]*/;
 const HEADING_OR_TASK_MARKERS = /^(?:#{1,6}|\[[ xX]\])(?:\s+|$)|\s#+$/g;
 
-/** Returns a function that classifies consecutive lines and tracks the open code fence. */
-function createLineClassifier(): LineClassifier {
-  let openFence: string | undefined;
-
-  function classifyFencedLine(line: string, fence: string): Classification {
-    const text = line.replace(QUOTE_MARKERS, '');
-    if (text.startsWith(fence) && /^(`+|~+)$/.test(text)) {
-      openFence = undefined;
-      return { kind: 'closingFence', content: '' };
-    }
-    return { kind: 'code', content: line.trimStart() };
-  }
-
-  return line => {
-    if (openFence !== undefined) {
-      return classifyFencedLine(line, openFence);
-    }
-    const text = RULE.test(line) ? '' : line.replace(CONTAINER_MARKERS, '');
-    openFence = OPENING_FENCE.exec(text)?.[0];
-    return openFence === undefined
-      ? { kind: 'prose', content: text.replace(HEADING_OR_TASK_MARKERS, '') }
-      : { kind: 'openingFence', content: '' };
-  };
+/** Returns the number of quote markers in what `line` has before its suffix `text`. */
+function getQuoteDepth(line: string, text: string): number {
+  return line.slice(0, line.length - text.length).split('>').length - 1;
 }
 
-function readLine(
-  body: string,
-  start: number,
-  classifyLine: LineClassifier,
-): SourceLine {
+function classifyUnfencedLine(line: string): Classification {
+  const text = RULE.test(line) ? '' : line.replace(CONTAINER_MARKERS, '');
+  const marker = OPENING_FENCE.exec(text)?.[0];
+  if (marker === undefined) {
+    const content = text.replace(HEADING_OR_TASK_MARKERS, '');
+    return { kind: 'prose', content };
+  }
+  const openFence = { marker, quoteDepth: getQuoteDepth(line, text) };
+  return { kind: 'openingFence', content: '', openFence };
+}
+
+function classifyFencedLine(line: string, openFence: Fence): Classification {
+  const text = line.replace(QUOTE_MARKERS, '');
+  const quoteDepth = getQuoteDepth(line, text);
+  // A code block ends with its quote, even without a closing fence.
+  if (quoteDepth < openFence.quoteDepth) {
+    return classifyUnfencedLine(line);
+  }
+  const isClosingFence =
+    quoteDepth === openFence.quoteDepth &&
+    text.startsWith(openFence.marker) &&
+    /^(`+|~+)$/.test(text);
+  return isClosingFence
+    ? { kind: 'closingFence', content: '' }
+    : { kind: 'code', content: line.trimStart(), openFence };
+}
+
+function readLine(body: string, start: number, openFence?: Fence): ScannedLine {
   const end = body.indexOf('\n', start) + 1 || body.length;
-  const { kind, content } = classifyLine(body.slice(start, end).trimEnd());
-  return { kind, content, start, end };
+  const line = body.slice(start, end).trimEnd();
+  const classification = openFence
+    ? classifyFencedLine(line, openFence)
+    : classifyUnfencedLine(line);
+  return { ...classification, start, end };
 }
 
 /** Returns the start offset of the line that contains `offset`. */
@@ -61,22 +78,33 @@ export function findLineStart(text: string, offset: number): number {
   return offset === 0 ? 0 : text.lastIndexOf('\n', offset - 1) + 1;
 }
 
-/** Reads only the lines that could open or close a code block. */
-function readFenceLines(body: string, classifyLine: LineClassifier) {
-  const lines: SourceLine[] = [];
-  const fence = /```|~~~/g;
-  for (let match = fence.exec(body); match; match = fence.exec(body)) {
-    const line = readLine(body, findLineStart(body, match.index), classifyLine);
+/** Reads only the lines that could start or end a code block. */
+function readBoundaryCandidates(body: string): ScannedLine[] {
+  const lines: ScannedLine[] = [];
+  const fencePattern = /```|~~~/g;
+  let openFence: Fence | undefined;
+  let start = 0;
+  while (start < body.length) {
+    // Any line can end a quoted block, so no line of one is skipped.
+    if (!openFence?.quoteDepth) {
+      fencePattern.lastIndex = start;
+      const match = fencePattern.exec(body);
+      if (!match) {
+        break;
+      }
+      start = findLineStart(body, match.index);
+    }
+    const line = readLine(body, start, openFence);
     lines.push(line);
-    fence.lastIndex = line.end;
+    openFence = line.openFence;
+    start = line.end;
   }
   return lines;
 }
 
-export function listFences(body: string): SourceLine[] {
-  return readFenceLines(body, createLineClassifier()).filter(
-    ({ kind }) => kind === 'openingFence' || kind === 'closingFence',
-  );
+/** Returns every fence and every prose line that ends a code block, possibly among other prose lines. */
+export function listCodeBoundaries(body: string): SourceLine[] {
+  return readBoundaryCandidates(body).filter(({ kind }) => kind !== 'code');
 }
 
 /** Yields the lines from the line start `offset` on, lazily: most callers need only a few. */
@@ -84,13 +112,13 @@ export function* scanLines(
   body: string,
   offset: number,
 ): Generator<SourceLine, undefined> {
-  const classifyLine = createLineClassifier();
-  // Tells the classifier whether `offset` is inside a code block.
-  readFenceLines(body.slice(0, offset), classifyLine);
+  const previousLines = readBoundaryCandidates(body.slice(0, offset));
+  let openFence = previousLines.at(-1)?.openFence;
   let start = offset;
   while (start < body.length) {
-    const line = readLine(body, start, classifyLine);
+    const line = readLine(body, start, openFence);
     yield line;
+    openFence = line.openFence;
     start = line.end;
   }
 }

@@ -1,4 +1,4 @@
-import { listFences, type SourceLine } from '../sourceLines';
+import { listCodeBoundaries, type SourceLine } from '../sourceLines';
 import {
   applyEdits,
   getLineAt,
@@ -10,7 +10,7 @@ const MIN_FENCE_LENGTH = 3;
 
 interface CodeBlock {
   opening: SourceLine;
-  /** Undefined if the block runs to the end of the note. */
+  /** Undefined if the block runs to the end of the note or of its quote. */
   closing: SourceLine | undefined;
 }
 
@@ -20,13 +20,14 @@ export function findCodeBlock(
   offset: number,
 ): CodeBlock | undefined {
   const lineStart = getLineAt(text, offset).start;
-  const fences = listFences(text);
-  const passedCount = fences.filter(({ kind, start }) =>
-    kind === 'openingFence' ? start <= lineStart : start < lineStart,
+  const boundaries = listCodeBoundaries(text);
+  const passedCount = boundaries.filter(({ kind, start }) =>
+    kind === 'closingFence' ? start < lineStart : start <= lineStart,
   ).length;
-  const opening = fences[passedCount - 1];
+  const opening = boundaries[passedCount - 1];
+  const next = boundaries[passedCount];
   return opening?.kind === 'openingFence'
-    ? { opening, closing: fences[passedCount] }
+    ? { opening, closing: next?.kind === 'closingFence' ? next : undefined }
     : undefined;
 }
 
