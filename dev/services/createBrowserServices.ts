@@ -8,6 +8,10 @@ import { createViewCapture } from './viewCapture';
 
 const VIBRATION_DURATION_MS = 10;
 
+function FailingDatePicker(): never {
+  throw new Error('Injected render-failure');
+}
+
 /** Returns browser stand-ins for the phone's services. */
 export async function createBrowserServices(
   options: PreviewOptions,
@@ -27,7 +31,10 @@ export async function createBrowserServices(
       },
     },
     viewCapture: createViewCapture(fileServices.fileSystem),
-    DatePicker: BrowserDatePicker,
+    DatePicker:
+      options.fault === 'render-failure'
+        ? FailingDatePicker
+        : BrowserDatePicker,
     locale: options.locale ?? navigator.language,
     getFontScale,
   };

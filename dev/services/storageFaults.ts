@@ -1,14 +1,14 @@
 import type { KeyValueStorage } from '../../src/services/types';
 import { FIRST_GENERATION } from '../../src/storage/generations';
 import { getCollectionPrefix } from '../../src/storage/keys';
-import type { StorageFault } from '../previewOptions';
+import type { Fault } from '../previewOptions';
 
 const CORRUPT_NOTE_KEY = `${getCollectionPrefix(FIRST_GENERATION, 'notes')}corrupt`;
 
 /** Returns `storage` with `fault` applied to it. */
 export async function injectFault(
   storage: KeyValueStorage,
-  fault: StorageFault,
+  fault: Fault,
 ): Promise<KeyValueStorage> {
   const rejectCall = () => Promise.reject(new Error(`Injected ${fault}`));
   switch (fault) {
@@ -20,6 +20,8 @@ export async function injectFault(
       return { ...storage, getAllKeys: () => new Promise(() => {}) };
     case 'corrupt-record':
       await storage.setMany({ [CORRUPT_NOTE_KEY]: '{"id":' });
+      return storage;
+    case 'render-failure':
       return storage;
   }
 }

@@ -1,6 +1,8 @@
 import { test as base, expect, type Request } from '@playwright/test';
 
 const STATIC_RESOURCE_TYPES = ['document', 'script', 'stylesheet', 'font'];
+/** React logs the error of the preview's `render-failure` fault when the error boundary catches it. */
+const INJECTED_ERROR = 'Injected render-failure';
 
 /** View capture fetches the bundled fonts to embed them. */
 function isBundledAsset(request: Request, baseUrl: string): boolean {
@@ -24,8 +26,9 @@ export const test = base.extend<{ pageProblems: string[] }>({
         problems.push(`Page error: ${webError.error().stack}`),
       );
       context.on('console', message => {
-        if (message.type() === 'error') {
-          problems.push(`Console error: ${message.text()}`);
+        const text = message.text();
+        if (message.type() === 'error' && !text.includes(INJECTED_ERROR)) {
+          problems.push(`Console error: ${text}`);
         }
       });
       context.on('request', request => {

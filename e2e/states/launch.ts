@@ -1,3 +1,0 @@
-import { defineStates } from '../screenshots/defineStates';
-
-defineStates([{ name: 'launch', fixtures: ['empty'], fault: 'loading' }]);
