@@ -36,6 +36,8 @@ describe.each(['.', ','])(
       ['-5', "An amount can't be negative"],
       ['1e3', 'Enter an amount in digits'],
       ['5k', 'Enter an amount in digits'],
+      ['5 mil', 'Enter an amount in digits'],
+      ['3 50', 'Check the spaces between the digits'],
       ['abc', 'Enter an amount in digits'],
       ['1.2.3', 'Check the commas and points'],
       ['1.2345', 'Use at most two decimals'],

@@ -9,6 +9,7 @@ const NOT_A_NUMBER = { error: 'Enter an amount in digits' };
 const NEGATIVE = { error: "An amount can't be negative" };
 const TOO_MANY_DECIMALS = { error: 'Use at most two decimals' };
 const MISPLACED_SEPARATOR = { error: 'Check the commas and points' };
+const MISPLACED_SPACE = { error: 'Check the spaces between the digits' };
 const TOO_LARGE = { error: 'Enter an amount below 100 million' };
 
 /** Code points of the digit zero in the Arabic-Indic, Persian, Devanagari and Bengali scripts. */
@@ -22,6 +23,11 @@ const IGNORED_CHARACTERS = /[\s'’٬\u061c\u200e\u200f\u2066-\u2069]/g;
 const LEADING_CURRENCY = /^(\p{L}{0,3}\p{Sc}|\p{L}{2,3}\.?|\p{Lu})/u;
 /** A currency sign or code after the number: `€`, `zł`, `kr.`. A single letter (`5k`) is not one. */
 const TRAILING_CURRENCY = /(\p{L}{0,3}\p{Sc}|\p{L}{2,3}\.?|[円元원])$/u;
+/** An abbreviation of thousand, million or billion, which would pass as a currency code. */
+const MAGNITUDE_SUFFIX =
+  /\d(mil|mio|mi|mn|mln|bn|mrd|tsd|tys|rb|jt|lac|тыс|млн)\.?$/i;
+/** A space between digits that does not precede a group of three, as in `3 50`. */
+const UNGROUPED_DIGITS = /\d\s+(\d\d?|\d{4,})(?!\d)/;
 const NUMBER = /^[.,٫]?\d[\d.,٫]*$/;
 /** Digits without grouping, or grouped in thousands or in the Indian style. */
 const GROUPED_INTEGER =
@@ -61,17 +67,19 @@ export function parseAmount(
   text: string,
   decimalSeparator: string,
 ): ParsedAmount {
-  const compactText = text
-    .replace(IGNORED_CHARACTERS, '')
-    .replace(NON_LATIN_DIGIT, toLatinDigit);
+  const latinText = text.replace(NON_LATIN_DIGIT, toLatinDigit);
+  const compactText = latinText.replace(IGNORED_CHARACTERS, '');
   if (/^[.,٫]?$/.test(compactText)) {
     return { amount: 0 };
   }
   const number = compactText
     .replace(LEADING_CURRENCY, '')
     .replace(TRAILING_CURRENCY, '');
-  if (!NUMBER.test(number)) {
+  if (!NUMBER.test(number) || MAGNITUDE_SUFFIX.test(compactText)) {
     return /^[-−]/.test(number) ? NEGATIVE : NOT_A_NUMBER;
+  }
+  if (UNGROUPED_DIGITS.test(latinText)) {
+    return MISPLACED_SPACE;
   }
 
   const decimalIndex = findDecimalIndex(number, decimalSeparator);
