@@ -54,6 +54,8 @@ describe("other apps' front matter", () => {
   it.each([
     ['title: 1.10', { title: '1.10', body: 'Text' }],
     ['Title: no', { title: 'no' }],
+    ['title: null\ncategory: ~', { title: 'Plan', category: undefined }],
+    ['title: "Meeting #3"', { title: 'Meeting #3', body: 'Text' }],
     ['tags: [work]', { title: 'Plan', category: 'work' }],
     ['notebook: Home\ntags: [work]', { category: 'Home' }],
     ['categories:\n  - Recipes', { category: 'Recipes' }],
@@ -81,6 +83,14 @@ describe("other apps' front matter", () => {
       'created: 2026-03-04 09:30 GMT+0100 (CET)',
       { createdAt: '2026-03-04T08:30:00.000Z' },
     ],
+    [
+      'created: March 4, 2026 9:30 p.m.',
+      { createdAt: '2026-03-05T00:30:00.000Z' },
+    ],
+    [
+      'created: 2026-03-04 09:30 GMT+1',
+      { createdAt: '2026-03-04T08:30:00.000Z' },
+    ],
     ['created_at: 1772616600', { createdAt: '2026-03-04T09:30:00.000Z' }],
     ['lastmod: 1772616600123', { updatedAt: '2026-03-04T09:30:00.123Z' }],
   ])('reads %j', async (yamlText, expected) => {
@@ -100,15 +110,25 @@ describe("other apps' front matter", () => {
     ]);
   });
 
-  it.each(['title: a: b', '- one\n- two', 'Warning: hot', 'Just a line'])(
-    'keeps the block %j in the text',
-    async yamlText => {
-      const { rows, adjusted } = await previewFrontMatter(yamlText);
+  it('does not take ten digits that would lie in the future for a time', async () => {
+    const { adjusted } = await previewFrontMatter('created: 9999999999');
 
-      expect(rows[0]?.body).toBe(`---\n${yamlText}\n---\nText`);
-      expect(adjusted[0]?.reason).toMatch(/stays in the text/);
-    },
-  );
+    expect(adjusted[0]?.source).toBe('Plan.md: created');
+  });
+
+  it.each([
+    'title: a: b',
+    '- one\n- two',
+    'Warning: hot',
+    'Just a line',
+    'title: Meeting #3',
+    '# Meeting\ndate: 2026-03-04',
+  ])('keeps the block %j in the text', async yamlText => {
+    const { rows, adjusted } = await previewFrontMatter(yamlText);
+
+    expect(rows[0]?.body).toBe(`---\n${yamlText}\n---\nText`);
+    expect(adjusted[0]?.reason).toMatch(/stays in the text/);
+  });
 
   it('gives records that pass the schemas for oversized and malformed values', async () => {
     const { notes, noteCategories, adjusted } = await previewFrontMatter(

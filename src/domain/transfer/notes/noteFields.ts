@@ -77,7 +77,10 @@ export function readNoteFields(
   function takeValue<T>(names: string[], convert: (text: string) => T) {
     for (const key of names.flatMap(name => keys.get(name) ?? [])) {
       const [first = '', ...others] = toList(fields[key]);
-      const value = typeof first === 'string' ? convert(first) : undefined;
+      const value =
+        typeof first === 'string' && fields[key] !== null
+          ? convert(first)
+          : undefined;
       if (value !== undefined) {
         if (others.length === 0) {
           omittedKeys.delete(key);

@@ -35,6 +35,8 @@ const NOT_UTF8_REASON =
   'Not UTF-8 text. Open it in a text editor and save it with the encoding “UTF-8”';
 const UNREAD_BLOCK_REASON =
   "The front matter isn't understood and stays in the text";
+const COMMENT_REASON =
+  'The front matter has text after a #, so it stays in the text';
 const SHORTENED_REASON = `The title is shortened to ${MAX_NOTE_TITLE_LENGTH} characters`;
 
 const FIRST_HEADING = /^#{1,3} +(.+)/;
@@ -84,7 +86,8 @@ export function parseNoteFile(
   const fields =
     frontMatter?.fields &&
     readNoteFields(frontMatter.fields, directoryName === undefined);
-  const content = frontMatter && fields ? frontMatter.content : text;
+  const content =
+    fields && !frontMatter.hasComment ? frontMatter.content : text;
   const body = fields?.isVerbatim ? content : normalizeBody(content);
   if (!isWithinLength(body, MAX_NOTE_BODY_LENGTH)) {
     return { source: path, reason: TOO_LONG_REASON };
@@ -99,7 +102,9 @@ export function parseNoteFile(
   if (frontMatter && !fields) {
     adjustments.push({ source: path, reason: UNREAD_BLOCK_REASON });
   }
-  if (fields && fields.omittedKeys.length > 0) {
+  if (fields && frontMatter.hasComment) {
+    adjustments.push({ source: path, reason: COMMENT_REASON });
+  } else if (fields && fields.omittedKeys.length > 0) {
     const source = `${path}: ${fields.omittedKeys.map(toQuote).join(', ')}`;
     adjustments.push({ source, reason: "Some front matter isn't kept" });
   }

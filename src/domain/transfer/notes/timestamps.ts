@@ -1,7 +1,7 @@
 import { getPossibleDates, readDateSpelling } from '../dateSpellings';
 
 const TIME_OF_DAY =
-  /(?:T|\s)(\d\d?)[:h](\d\d)(?::(\d\d)(?:\.(\d{1,3})\d*)?)?\s?(am|pm)?\s?(z|utc|gmt)?(?:([+-]\d\d):?(\d\d)?)?/i;
+  /(?:T|\s)(\d\d?)[:h](\d\d)(?::(\d\d)(?:\.(\d{1,3})\d*)?)?\s?(?:([ap])\.?m\.?)?\s?(z|utc|gmt)?(?:([+-])(\d\d?):?(\d\d)?)?/i;
 const EPOCH_SECONDS = /^\d{10}$/;
 const EPOCH_MILLISECONDS = /^\d{13}$/;
 
@@ -15,21 +15,24 @@ function readTimeOfDay(text: string): string {
     millisecond = '',
     meridiem,
     utcName,
+    offsetSign,
     offsetHour,
     offsetMinute = '00',
   ] = TIME_OF_DAY.exec(text) ?? [];
   const hour = meridiem
-    ? (Number(hourText) % 12) + (meridiem.toLowerCase() === 'pm' ? 12 : 0)
+    ? (Number(hourText) % 12) + (meridiem.toLowerCase() === 'p' ? 12 : 0)
     : hourText;
   const zone = offsetHour
-    ? `${offsetHour}:${offsetMinute}`
+    ? `${offsetSign}${offsetHour.padStart(2, '0')}:${offsetMinute}`
     : ((utcName && 'Z') ?? '');
   return `${String(hour).padStart(2, '0')}:${minute}:${second}.${millisecond.padEnd(3, '0')}${zone}`;
 }
 
 function readInstant(text: string): number {
   if (EPOCH_SECONDS.test(text)) {
-    return Number(text) * 1000;
+    // A time in the future is more likely a date such as 2024030421.
+    const instant = Number(text) * 1000;
+    return instant <= Date.now() ? instant : NaN;
   }
   if (EPOCH_MILLISECONDS.test(text)) {
     return Number(text);
