@@ -11,7 +11,11 @@ export function compareStrings(left: string, right: string): number {
 }
 
 export function isSameName(left: string, right: string): boolean {
-  return left.normalize().toLowerCase() === right.normalize().toLowerCase();
+  return toCaselessName(left) === toCaselessName(right);
+}
+
+export function toCaselessName(name: string): string {
+  return name.normalize().toLowerCase();
 }
 
 /** Returns whether `text` has at most `maxLength` code points, so an emoji counts as one. */

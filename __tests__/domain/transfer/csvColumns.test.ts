@@ -130,6 +130,28 @@ describe('columns', () => {
       'amounts marked CR',
       'Date,Amount,Memo\n2027-01-03,4.20,Tea\n2027-01-04,50.00 CR,Pay',
     ],
+    [
+      'income, expenses and a total',
+      'Date,Note,Income,Expenses,Total\n2027-01-02,Pay,50,,50\n2027-01-03,Tea,,4.20,45.80',
+    ],
+    [
+      'a running total',
+      'Date,Note,Running total,Total paid\n2027-01-03,Tea,90,4.20',
+    ],
+    [
+      'an amount in a foreign currency',
+      'Date,Note,Original Amount,Amount (EUR)\n2027-01-03,Tea,660,4.20',
+    ],
+    ['a unit cost', 'Date,Item,Unit cost,Total cost\n2027-01-03,Tea,2.10,4.20'],
+    [
+      'a type column that names only income in known words',
+      'Date,Note,Amount,Type\n2027-01-03,Tea,4.20,Card purchase\n2027-01-04,Pay,50,Credit',
+    ],
+    ['no header', '2027-01-03,Tea,4.20'],
+    [
+      'the name of the account',
+      'Date,Account name,Partner name,Amount\n2027-01-03,Main,Tea,4.20',
+    ],
     ['an empty note column', 'Date,Amount,Note,Payee\n2027-01-03,4.20,,Tea'],
     [
       'unknown date and amount headers',
@@ -154,6 +176,44 @@ describe('columns', () => {
       status: 'incomplete',
       instruction: 'Choose the columns that hold the date and the amount.',
     });
+  });
+
+  it('leaves the choice between two equally named amounts to the user', async () => {
+    const plan = await planCsv(
+      'Date,Source amount,Target amount\n2027-01-03,45.10,38.50',
+    );
+
+    expect(plan.status).toBe('incomplete');
+  });
+
+  it('does not take a credit card for income', async () => {
+    const { expenses } = await previewCsv(
+      'Date,Amount,Payment method\n2027-01-02,80,Debit\n2027-01-03,120,Credit',
+    );
+
+    expect(expenses.map(({ amount }) => amount)).toEqual([8000, 12000]);
+  });
+
+  it.each([
+    [
+      'Date,Amount,Payee,Memo\n2027-01-03,5,Shop,Party',
+      'Column: Memo',
+      "A text column isn't imported",
+    ],
+    [
+      'Date,Amount,Type\n2027-01-03,5,Income\n2027-01-03,200,Transfer',
+      'Row 3: 200',
+      'A transfer',
+    ],
+    [
+      'Date,Category,Amount,Note\n2027-01-02,Rent,1,200.00',
+      'Row 2: 200.00',
+      'The amount may continue in the next cell',
+    ],
+  ])('warns about %j', async (content, source, reason) => {
+    expect((await previewCsv(content)).adjusted).toEqual([
+      { source, reason: expect.stringContaining(reason) },
+    ]);
   });
 
   it('lists a row with a date and an amount above the header as skipped', async () => {

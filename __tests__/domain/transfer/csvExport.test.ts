@@ -37,7 +37,7 @@ describe('exportExpenses', () => {
 
   it('uses semicolons where the decimal separator is a comma', () => {
     expect(toLines(exportExpenses(data, ','))[1]).toBe(
-      '2027-01-03;4,20;Food;Café',
+      '2027-01-03;"4,20";Food;Café',
     );
   });
 
@@ -49,6 +49,17 @@ describe('exportExpenses', () => {
     ['=A1\nB', `"'=A1\nB"`],
     ["'=1", `"''=1"`],
     ['a;=1', '"a;=1"'],
+    ['Bread; milk', '"Bread; milk"'],
+    ['007', "'007"],
+    ['1e3', "'1e3"],
+    ['1/2', "'1/2"],
+    ['4111111111111111111', "'4111111111111111111"],
+    ["'007", "''007"],
+    ['(5)', "'(5)"],
+    ['5 €', "'5 €"],
+    ['Jan 5', "'Jan 5"],
+    ['Market 5', 'Market 5'],
+    ['42', '42'],
     ["'tis", "'tis"],
   ])('keeps the note %j as text, and reads it back', async (note, expected) => {
     const bytes = exportExpenses(
@@ -61,7 +72,7 @@ describe('exportExpenses', () => {
   });
 
   it('round-trips, and adds nothing to the data that it came from', async () => {
-    const character = fc.constantFrom(...'=+-@\'",;\t\n |aé🌴1');
+    const character = fc.constantFrom(...'=+-@\'",;\t\n |aé🌴10');
     const expense = fc.record({
       amount: fc.integer({ min: 1, max: 9_999_999_999 }),
       note: fc.string({ unit: character }).map(note => note.trim()),

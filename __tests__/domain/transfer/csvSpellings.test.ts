@@ -113,6 +113,9 @@ describe('amount cells', () => {
     ['1,234,567', 123456700],
     ['12,-', 1200],
     ['Rs. 1,23,456/-', 12345600],
+    ['Rs.500', 50000],
+    ['Rs.25000', 2500000],
+    ['Rp 1.500.000', 150000000],
     ['C$4.20', 420],
     ['+4.20', 420],
     ['-$4.20', 420],
@@ -133,17 +136,24 @@ describe('amount cells', () => {
     expect(expenses.map(({ amount }) => amount)).toEqual([expected]);
   });
 
-  it.each(['n/a', '#REF!', '-', '5-10', 'about 5', '4.2055', '100000000'])(
-    'skips %s',
-    async text => {
-      const { skipped } = await previewCsv(`Date;Amount\n2027-01-31;${text}`);
+  it.each([
+    'n/a',
+    '#REF!',
+    '-',
+    '5-10',
+    'about 5',
+    '3 50',
+    '5 mil',
+    '4.2055',
+    '100000000',
+  ])('skips %s', async text => {
+    const { skipped } = await previewCsv(`Date;Amount\n2027-01-31;${text}`);
 
-      expect(skipped).toEqual([
-        {
-          source: `Row 2: ${text}`,
-          reason: expect.stringContaining("The amount isn't a number"),
-        },
-      ]);
-    },
-  );
+    expect(skipped).toEqual([
+      {
+        source: `Row 2: ${text}`,
+        reason: expect.stringContaining("The amount isn't a number"),
+      },
+    ]);
+  });
 });

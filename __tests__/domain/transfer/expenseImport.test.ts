@@ -32,6 +32,7 @@ describe('records', () => {
 
   it.each([
     'Date,Amount,Note\n2027-01-03,$5,A\n2027-01-03,€6,B\n2027-01-03,$7,C',
+    'Date,Amount,Note\n2027-01-03,5,A\n2027-01-03,¥600,B\n2027-01-03,7,C',
     'Date,Amount,Note,Currency\n2027-01-03,5,A,USD\n2027-01-03,6,B,EUR\n2027-01-03,7,C,USD',
   ])('points out a row in another currency in %j', async content => {
     expect((await previewCsv(content)).adjusted).toEqual([
@@ -39,6 +40,25 @@ describe('records', () => {
         source: 'Row 3: B',
         reason: expect.stringContaining('another currency'),
       },
+    ]);
+  });
+
+  it('does not take the original currency for that of the amount', async () => {
+    const { adjusted } = await previewCsv(
+      'Date,Amount (EUR),Original Currency\n2027-01-03,5,EUR\n2027-01-03,6,GBP',
+    );
+
+    expect(adjusted).toEqual([]);
+  });
+
+  it('keeps two new categories apart whose names differ by more than case', async () => {
+    const { expenseCategories } = await previewCsv(
+      'Date,Amount,Category\n2027-01-03,5,A part\n2027-01-03,6,Apart\n2027-01-03,7,APART',
+    );
+
+    expect(expenseCategories.map(({ name }) => name)).toEqual([
+      'A part',
+      'Apart',
     ]);
   });
 
@@ -98,6 +118,15 @@ describe('importing again', () => {
     data.expenses = data.expenses.map(expense => ({ ...expense, amount: 1 }));
 
     expect((await previewCsv(SAMPLE, { data })).rows).toEqual([]);
+  });
+
+  it('adds the first of two identical rows again after it was deleted', async () => {
+    const data = await importSample();
+    data.expenses = data.expenses.slice(1);
+
+    expect((await previewCsv(SAMPLE, { data })).rows).toEqual([
+      ['2027-01-03', 420, 'Food', 'Café au lait'],
+    ]);
   });
 
   it('matches a typed expense with only one of two identical rows', async () => {

@@ -1,4 +1,5 @@
 import { memoize } from '../../utils/memoize';
+import { toCaselessName } from '../../utils/text';
 import type { NamedCategory } from '../categoryNames';
 import { MAX_CATEGORY_NAME_LENGTH } from '../fieldSchemas';
 import { shortenText } from '../fileText';
@@ -25,6 +26,9 @@ export function createCategoryResolver<T extends NamedCategory>(
 ): CategoryResolver<T> {
   const allCategories = [...categories];
   const byName = new Map(categories.map(entry => [entry.name, entry]));
+  const byCaselessName = new Map(
+    categories.map(entry => [toCaselessName(entry.name), entry]),
+  );
   const byNormalizedName = new Map(
     categories.map(entry => [normalizeName(entry.name), entry]),
   );
@@ -34,12 +38,15 @@ export function createCategoryResolver<T extends NamedCategory>(
       text.replace(/\s+/g, ' '),
       MAX_CATEGORY_NAME_LENGTH,
     );
-    const normalizedName = normalizeName(name);
-    let category = byName.get(text) ?? byNormalizedName.get(normalizedName);
+    // Only an existing category matches loosely: two names in one file stay two categories.
+    let category =
+      byName.get(text) ??
+      byCaselessName.get(toCaselessName(name)) ??
+      byNormalizedName.get(normalizeName(name));
     if (!category) {
       category = createCategory(name, allCategories);
       allCategories.push(category);
-      byNormalizedName.set(normalizedName, category);
+      byCaselessName.set(toCaselessName(name), category);
     }
     return category;
   }

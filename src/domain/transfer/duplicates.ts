@@ -36,8 +36,8 @@ export function createIdDeriver(): (entryText: string) => string {
 }
 
 /**
- * Returns the ids of the `candidates` that `records` already holds: by content, where a record
- * matches at most one candidate, or by id, which still matches after the record was edited.
+ * Returns the ids of the `candidates` that `records` already holds: by id, which still matches
+ * after the record was edited, or else by content. A record matches at most one candidate.
  */
 export function findDuplicateIds<T extends Identified>(
   candidates: readonly T[],
@@ -45,11 +45,15 @@ export function findDuplicateIds<T extends Identified>(
   getContentKey: (record: T) => string,
 ): Set<string> {
   const recordIds = collectIds(records);
-  const unmatchedRecords = groupBy(records, getContentKey);
+  const candidateIds = collectIds(candidates);
+  const unmatchedRecords = groupBy(
+    records.filter(({ id }) => !candidateIds.has(id)),
+    getContentKey,
+  );
   const duplicates = candidates.filter(
     candidate =>
-      unmatchedRecords.get(getContentKey(candidate))?.pop() !== undefined ||
-      recordIds.has(candidate.id),
+      recordIds.has(candidate.id) ||
+      unmatchedRecords.get(getContentKey(candidate))?.pop() !== undefined,
   );
   return collectIds(duplicates);
 }

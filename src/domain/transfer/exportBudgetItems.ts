@@ -7,6 +7,7 @@ import {
   isItemPaid,
 } from '../budget/payments';
 import type { BudgetCategory, BudgetItem } from '../budget/schemas';
+import { escapeValueLikeText } from './csv/textEscaping';
 import { formatCsvAmount, writeCsv } from './csv/writeCsv';
 
 const HEADERS = [
@@ -43,15 +44,15 @@ export function exportBudgetItems(
         compareNames(left.name, right.name),
     )
     .map(item => [
-      item.name,
-      getCategoryName(item),
+      escapeValueLikeText(item.name),
+      escapeValueLikeText(getCategoryName(item)),
       formatCsvAmount(item.planned, decimalSeparator),
       formatCsvAmount(item.actual, decimalSeparator),
       isItemPaid(item) ? 'Yes' : 'No',
       formatCsvAmount(getPaidAmount(item), decimalSeparator),
       formatCsvAmount(getOutstandingAmount(item), decimalSeparator),
       findNextDueDate(item) ?? '',
-      item.note,
+      escapeValueLikeText(item.note),
     ]);
   return writeCsv([HEADERS, ...rows], decimalSeparator);
 }

@@ -10,7 +10,7 @@ export interface ImportRemark {
 export interface ImportReport {
   /** Entries that are not imported, duplicates included. */
   skipped: ImportRemark[];
-  /** Entries that are imported with a change. */
+  /** Entries that are imported with a change or a warning. */
   adjusted: ImportRemark[];
 }
 
@@ -19,7 +19,7 @@ export interface ImportCandidate<T> {
   record: T;
   /** Called only for a duplicate: quoting every row of a large file is slow. */
   getSource: () => string;
-  /** What the import changes about the entry. */
+  /** What the import changes about the entry, or warns of. */
   adjustments: ImportRemark[];
 }
 

@@ -89,7 +89,7 @@ export function readCsv(
   const [quoteError] = errors;
   if (quoteError) {
     throw new ImportRejection(
-      `Row ${(quoteError.row ?? 0) + 1} has a quotation mark without its pair, so the rows after it can't be told apart. Correct that row and try again.`,
+      `Row ${(quoteError.row ?? 0) + 1} has a quotation mark that has no pair or is in the middle of a cell, so the rows after it can't be told apart. Correct that row and try again.`,
     );
   }
   assertWithinLimits(data);

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { MINOR_UNITS_PER_UNIT, type MinorUnits } from '../../../utils/money';
-import { FORMULA_START } from './formulaEscaping';
+import { FORMULA_START } from './textEscaping';
 
 /** Excel reads a CSV file as UTF-8 only if it starts with a byte order mark. */
 const BYTE_ORDER_MARK = '\ufeff';
@@ -23,8 +23,8 @@ export function writeCsv(
   const text = Papa.unparse(rows, {
     delimiter: decimalSeparator === ',' ? ';' : ',',
     escapeFormulae: FORMULA_START,
-    // A spreadsheet that expects the other delimiter must not find a formula inside a text.
-    quotes: (cell: string) => /[,;\t]\s*[=+\-@]/.test(cell),
+    // By default, LibreOffice splits at commas, semicolons and tabs alike.
+    quotes: (cell: string) => /[,;\t]/.test(cell),
   });
   return new TextEncoder().encode(`${BYTE_ORDER_MARK}${text}\r\n`);
 }

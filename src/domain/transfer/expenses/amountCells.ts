@@ -98,8 +98,12 @@ export function findDecimalSeparator(
 
 /** Drops zeros past the second fraction digit, so that `4.200` is 4.20 and not an error. */
 function trimFraction(magnitude: string, decimalSeparator: string): string {
+  if (REPEATED_GROUPING.test(magnitude)) {
+    return magnitude;
+  }
+  // A point that follows a letter ends an abbreviation, as in `Rs.500`.
   return magnitude.replace(
-    /([.,])(\d\d)(0+)(?=\D*$)/,
+    /(?<=^|\d)([.,])(\d\d)(0+)(?=\D*$)/,
     (match, separator: string, fraction: string, zeros: string) =>
       separator === decimalSeparator || zeros.length > 1
         ? separator + fraction

@@ -2,11 +2,14 @@ import type { CsvRow } from '../csv/readCsv';
 import { hasDate, readDateCell, readDateSpelling } from '../dateSpellings';
 import { isAmountText } from './amountCells';
 import {
-  foldWords,
+  DIRECTION_HEADER_NAMES,
   getRowKind,
   HEADER_NAMES,
+  isAccountHeader,
   isIncomeHeader,
+  isSecondaryHeader,
 } from './columnVocabulary';
+import { foldHeaders, listNamedColumns, listNoteColumns } from './headerNames';
 
 /** `direction` is a column that says whether a row is income or spending. */
 export type ExpenseField = keyof typeof HEADER_NAMES | 'direction';
@@ -15,46 +18,9 @@ export type ExpenseField = keyof typeof HEADER_NAMES | 'direction';
 export type ColumnMapping = Record<ExpenseField, number | null>;
 
 const SAMPLE_ROW_COUNT = 200;
-const MAX_HEADER_LENGTH = 80;
 
 export function isDateText(text: string): boolean {
   return hasDate(readDateSpelling(text));
-}
-
-function foldHeaders(headers: readonly string[]): string[] {
-  return headers.map(header =>
-    header.length > MAX_HEADER_LENGTH ? '' : foldWords(header),
-  );
-}
-
-/** Returns the indexes of the headers that equal one of `names`, then of those that contain one. */
-function findNamedColumns(foldedHeaders: string[], names: string[]): number[] {
-  const paddedHeaders = foldedHeaders.map(header => ` ${header} `);
-  const indexes = [...foldedHeaders.keys()];
-  const equalIndexes = names.flatMap(name =>
-    indexes.filter(index => foldedHeaders[index] === name),
-  );
-  const containingIndexes = names.flatMap(name =>
-    indexes.filter(index => paddedHeaders[index]?.includes(` ${name} `)),
-  );
-  return [...equalIndexes, ...containingIndexes];
-}
-
-/** Returns how many distinct columns `cells` names, if read as a header. */
-export function countNamedFields(cells: readonly string[]): number {
-  const foldedHeaders = foldHeaders(cells);
-  const indexes = Object.values(HEADER_NAMES).flatMap(
-    names => findNamedColumns(foldedHeaders, names)[0] ?? [],
-  );
-  return new Set(indexes).size;
-}
-
-/** Returns the index of the header that matches `names` best, or null. */
-export function findNamedColumn(
-  headers: readonly string[],
-  names: string[],
-): number | null {
-  return findNamedColumns(foldHeaders(headers), names)[0] ?? null;
 }
 
 function hasMajority(cells: string[], isMatch: (cell: string) => boolean) {
@@ -70,7 +36,11 @@ function isDirectionSample(cells: string[]): boolean {
   );
 }
 
-/** Matches fields to columns by header, and a date or amount by content if only one column fits. */
+function isWordText(cell: string): boolean {
+  return /\p{L}{2}/u.test(cell) && !isDateText(cell) && !isAmountText(cell);
+}
+
+/** Matches fields to columns by header, or by content if only one column fits. */
 export function matchColumns(
   headers: readonly string[],
   rows: readonly CsvRow[],
@@ -83,22 +53,64 @@ export function matchColumns(
     return sampleRows.map(({ cells }) => cells[index] ?? '').filter(Boolean);
   }
 
-  function findByHeader(
-    names: string[],
+  /** Returns the unassigned `indexes` with a matching cell, or else the first unassigned one. */
+  function narrowColumns(
+    indexes: number[],
     isMatch: (cell: string) => boolean,
-    candidateHeaders = foldedHeaders,
   ) {
-    const indexes = findNamedColumns(candidateHeaders, names).filter(index =>
-      unassignedIndexes.has(index),
-    );
-    return indexes.find(index => getSample(index).some(isMatch)) ?? indexes[0];
+    const candidates = indexes.filter(index => unassignedIndexes.has(index));
+    const matches = candidates.filter(index => getSample(index).some(isMatch));
+    return matches.length > 0 ? matches : candidates.slice(0, 1);
   }
 
-  function findByContent(isMatch: (sample: string[]) => boolean) {
+  function findByContent(isMatch: (cell: string) => boolean) {
     const indexes = [...unassignedIndexes].filter(index =>
-      isMatch(getSample(index)),
+      hasMajority(getSample(index), isMatch),
     );
     return indexes.length === 1 ? indexes[0] : undefined;
+  }
+
+  function findDateColumn() {
+    const namedIndexes = listNamedColumns(headers, HEADER_NAMES.date);
+    return (
+      narrowColumns(namedIndexes, cell => hasDate(readDateCell(cell)))[0] ??
+      findByContent(isDateText)
+    );
+  }
+
+  function findAmountColumn() {
+    const namedIndexes = listNamedColumns(
+      headers,
+      HEADER_NAMES.amount,
+      header => isIncomeHeader(header) || isSecondaryHeader(header),
+    );
+    const [index, ...otherIndexes] = narrowColumns(namedIndexes, isAmountText);
+    if (index === undefined) {
+      return findByContent(isAmountText);
+    }
+    // The user decides between headers such as `Source amount` and `Target amount`.
+    const isExact = HEADER_NAMES.amount.includes(foldedHeaders[index] ?? '');
+    return isExact || otherIndexes.length === 0 ? index : undefined;
+  }
+
+  function findCategoryColumn() {
+    const namedIndexes = listNamedColumns(headers, HEADER_NAMES.category);
+    return narrowColumns(namedIndexes, Boolean)[0];
+  }
+
+  /** A second such column belongs to the balance, which follows the amount. */
+  function findDirectionColumn() {
+    const namedIndexes = listNamedColumns(headers, DIRECTION_HEADER_NAMES);
+    return [...unassignedIndexes].find(index => {
+      const sample = getSample(index);
+      const hasNamedIncome =
+        namedIndexes.includes(index) &&
+        sample.some(cell => getRowKind(cell) === 'income');
+      return (
+        !isAccountHeader(foldedHeaders[index] ?? '') &&
+        (hasNamedIncome || isDirectionSample(sample))
+      );
+    });
   }
 
   function assignColumn(index: number | undefined): number | null {
@@ -107,22 +119,13 @@ export function matchColumns(
       : null;
   }
 
-  const date = assignColumn(
-    findByHeader(HEADER_NAMES.date, cell => hasDate(readDateCell(cell))) ??
-      findByContent(sample => hasMajority(sample, isDateText)),
+  const date = assignColumn(findDateColumn());
+  const amount = assignColumn(findAmountColumn());
+  const category = assignColumn(findCategoryColumn());
+  const namedNote = assignColumn(
+    narrowColumns(listNoteColumns(headers), Boolean)[0],
   );
-  const spendingHeaders = foldedHeaders.map(header =>
-    isIncomeHeader(header) ? '' : header,
-  );
-  const amount = assignColumn(
-    findByHeader(HEADER_NAMES.amount, isAmountText, spendingHeaders) ??
-      findByContent(sample => hasMajority(sample, isAmountText)),
-  );
-  const category = assignColumn(findByHeader(HEADER_NAMES.category, Boolean));
-  const note = assignColumn(findByHeader(HEADER_NAMES.note, Boolean));
-  // A second such column belongs to the balance, which follows the amount.
-  const direction = assignColumn(
-    [...unassignedIndexes].find(index => isDirectionSample(getSample(index))),
-  );
+  const direction = assignColumn(findDirectionColumn());
+  const note = namedNote ?? assignColumn(findByContent(isWordText));
   return { date, amount, category, note, direction };
 }

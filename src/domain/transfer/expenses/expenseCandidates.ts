@@ -31,12 +31,6 @@ function getAmountReason(amountText: string): string {
     : "The amount isn't a number";
 }
 
-function findMostCommonCurrency(
-  rows: readonly ExpenseRow[],
-): string | undefined {
-  return findMostCommon(rows.map(({ currency }) => currency).filter(Boolean));
-}
-
 /** Returns a function that gives the expense of one of `rows`, or the reason to skip it. */
 export function createCandidateBuilder(
   rows: readonly ExpenseRow[],
@@ -44,7 +38,7 @@ export function createCandidateBuilder(
   getCategoryId: (name: string) => string,
 ): (row: ExpenseRow) => ImportCandidate<Expense> | ImportRemark {
   const createdAt = getCurrentTimestamp();
-  const mostCommonCurrency = findMostCommonCurrency(rows);
+  const mostCommonCurrency = findMostCommon(rows.map(row => row.currency));
   const readMagnitude = memoize(text => parseMagnitude(text, decimalSeparator));
 
   return row => {
@@ -71,6 +65,9 @@ export function createCandidateBuilder(
     const categoryId = getCategoryId(row.categoryName);
     const note = shortenText(row.note, MAX_EXPENSE_NOTE_LENGTH);
     const adjustments: ImportRemark[] = [];
+    if (row.warning) {
+      adjustments.push({ source: getSource(), reason: row.warning });
+    }
     if (note !== row.note) {
       adjustments.push({ source: getSource(), reason: SHORTENED_REASON });
     }

@@ -1,19 +1,21 @@
 import { memoize } from '../../../utils/memoize';
 import { toQuote } from '../../fileText';
-import { unescapeFormula } from '../csv/formulaEscaping';
 import type { CsvRow } from '../csv/readCsv';
+import { unescapeText } from '../csv/textEscaping';
 import { hasDate, readDateCell, type DateReadings } from '../dateSpellings';
 import { createIdDeriver } from '../duplicates';
 import type { ImportRemark } from '../importReport';
 import { readAmountCell, type AmountCell } from './amountCells';
-import { findNamedColumn, type ColumnMapping } from './columnMatching';
+import type { ColumnMapping } from './columnMatching';
 import {
   CURRENCY_HEADER_NAMES,
   getRowKind,
+  isSecondaryHeader,
   isSummaryLabel,
   STATUS_HEADER_NAMES,
 } from './columnVocabulary';
 import type { ExpenseTable } from './expenseTable';
+import { listNamedColumns } from './headerNames';
 
 /** A row with a date and an amount, before the file's date order and number style are applied. */
 export interface ExpenseRow {
@@ -27,11 +29,19 @@ export interface ExpenseRow {
   currency: string;
   categoryName: string;
   note: string;
+  /** Why the user should check the row, which is imported anyway. */
+  warning: string | undefined;
 }
 
 export const INCOME_REASON = 'Income, not spending';
 export const DATE_REASON = "The date can't be read";
 const FAILED_REASON = 'The payment was declined or cancelled';
+const TRANSFER_WARNING = 'A transfer, which may not be spending';
+const SPLIT_AMOUNT_WARNING =
+  'The amount may continue in the next cell. If it does, put quotes around it first';
+
+/** The two cells that an unquoted `1,200.00` or `4,50` gives, joined by a comma. */
+const SPLIT_AMOUNT = /^\D*\d{1,3},(\d{3}(\.\d\d)?|\d\d)$/;
 
 /** Control characters other than tab and line feed, such as the NULs that pad fixed-width exports. */
 const CONTROL_CHARACTERS = /[^\t\n -~\u00a0-\uffff]/g;
@@ -66,12 +76,23 @@ export function createRowReader(
   const deriveId = createIdDeriver();
   const readDate = memoize(readDateCell);
   const readAmount = memoize(readAmountCell);
-  const readText = memoize(text => cleanCellText(unescapeFormula(text)));
+  const readText = memoize(text => cleanCellText(unescapeText(text)));
   const readKind = memoize(getRowKind);
   // "Valuta" heads a currency in Dutch, but a date in German and Italian.
   const readCurrency = memoize(text => (/\d/.test(text) ? '' : text));
-  const currencyColumn = findNamedColumn(table.headers, CURRENCY_HEADER_NAMES);
-  const statusColumn = findNamedColumn(table.headers, STATUS_HEADER_NAMES);
+  const [currencyColumn = null] = listNamedColumns(
+    table.headers,
+    CURRENCY_HEADER_NAMES,
+    isSecondaryHeader,
+  );
+  const [statusColumn = null] = listNamedColumns(
+    table.headers,
+    STATUS_HEADER_NAMES,
+  );
+  const textColumnAfterAmount =
+    [columns.note, columns.category].find(
+      index => index !== null && index - 1 === columns.amount,
+    ) ?? null;
   const columnCount = table.headers.length;
 
   function hasExtraCells(cells: string[]): boolean {
@@ -81,6 +102,17 @@ export function createRowReader(
     );
   }
 
+  function findWarning(cells: string[]): string | undefined {
+    const amountText = getCell(cells, columns.amount);
+    const nextText = getCell(cells, textColumnAfterAmount);
+    if (SPLIT_AMOUNT.test(`${amountText},${nextText}`)) {
+      return SPLIT_AMOUNT_WARNING;
+    }
+    return readKind(getCell(cells, columns.direction)) === 'transfer'
+      ? TRANSFER_WARNING
+      : undefined;
+  }
+
   return ({ rowNumber, cells }) => {
     const dateText = getCell(cells, columns.date);
     const amountText = getCell(cells, columns.amount);
@@ -88,7 +120,11 @@ export function createRowReader(
     const categoryName = readText(getCell(cells, columns.category));
     const dateReadings = readDate(dateText);
     const amountCell = readAmount(amountText);
+    const sectionSkipReason = table.sectionSkipReasons.get(rowNumber);
 
+    if (sectionSkipReason) {
+      return createRowRemark(rowNumber, cells.join(' '), sectionSkipReason);
+    }
     if (hasExtraCells(cells)) {
       const reason =
         'More cells than columns. Put quotes around text or amounts that contain the separator';
@@ -126,6 +162,7 @@ export function createRowReader(
         amountCell.currency || readCurrency(getCell(cells, currencyColumn)),
       categoryName,
       note,
+      warning: findWarning(cells),
     };
   };
 }

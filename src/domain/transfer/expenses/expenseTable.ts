@@ -3,12 +3,9 @@ import { readCsv, type CsvRow } from '../csv/readCsv';
 import { ImportRejection } from '../importRejection';
 import { findMostCommon } from '../mostCommon';
 import { isAmountText } from './amountCells';
-import {
-  countNamedFields,
-  isDateText,
-  matchColumns,
-  type ColumnMapping,
-} from './columnMatching';
+import { isDateText, matchColumns, type ColumnMapping } from './columnMatching';
+import { countNamedFields } from './headerNames';
+import { findSkippedSections } from './sections';
 
 export interface ExpenseTable {
   /** One name per column; empty where the file gives none. */
@@ -17,6 +14,8 @@ export interface ExpenseTable {
   rows: CsvRow[];
   /** Rows above the header that have a date and an amount, such as an opening balance. */
   rowsAboveHeader: CsvRow[];
+  /** By row number, the reason to skip a row that belongs to another table. */
+  sectionSkipReasons: Map<number, string>;
   /** The cell count of a well-formed row. It exceeds the header's if rows end in a delimiter. */
   cellCount: number;
   matchedColumns: ColumnMapping;
@@ -90,6 +89,7 @@ export function readExpenseTable(bytes: Uint8Array): ExpenseTable {
     headers,
     rows,
     rowsAboveHeader: allRows.slice(0, headerIndex + 1).filter(isDataRow),
+    sectionSkipReasons: findSkippedSections(allRows, headerIndex),
     cellCount: Math.max(headers.length, mostCommonCellCount),
     matchedColumns: matchColumns(headers, rows),
   };

@@ -1,5 +1,6 @@
 import { indexById } from '../../../utils/records';
 import { compareStrings } from '../../../utils/text';
+import { escapeValueLikeText } from '../csv/textEscaping';
 import { formatCsvAmount, writeCsv } from '../csv/writeCsv';
 import type { ExpenseRecords } from './planExpenseImport';
 
@@ -20,8 +21,8 @@ export function exportExpenses(
     .map(({ date, amount, categoryId, note }) => [
       date,
       formatCsvAmount(amount, decimalSeparator),
-      categoriesById.get(categoryId)?.name ?? '',
-      note,
+      escapeValueLikeText(categoriesById.get(categoryId)?.name ?? ''),
+      escapeValueLikeText(note),
     ]);
   return writeCsv([HEADERS, ...rows], decimalSeparator);
 }

@@ -11,7 +11,12 @@ import type { AppData } from '../../appData';
 import type { Expense, ExpenseCategory } from '../../expenses/schemas';
 import { normalizeText } from '../../fileText';
 import { createCategoryResolver } from '../categoryResolver';
-import { isRemark, selectNewRecords, type ImportReport } from '../importReport';
+import {
+  isRemark,
+  selectNewRecords,
+  type ImportRemark,
+  type ImportReport,
+} from '../importReport';
 import { MAX_NEW_EXPENSE_CATEGORY_COUNT } from '../limits';
 import type { ColumnMapping } from './columnMatching';
 import {
@@ -26,7 +31,8 @@ import {
   createRowRemark,
   type ExpenseRow,
 } from './expenseRows';
-import type { ExpenseTable } from './expenseTable';
+import { getColumnName, type ExpenseTable } from './expenseTable';
+import { listNoteColumns } from './headerNames';
 
 export type ExpenseRecords = Pick<AppData, 'expenses' | 'expenseCategories'>;
 
@@ -63,6 +69,21 @@ function createContentKeyGetter(): (expense: Expense) => string {
   const cleanNote = memoize(note => cleanCellText(normalizeText(note)));
   return ({ date, amount, categoryId, note }) =>
     `${date} ${amount} ${categoryId} ${cleanNote(note)}`;
+}
+
+/** Names the columns that could be the note and have text, but are not imported. */
+function listOmittedNoteColumns(
+  table: ExpenseTable,
+  columns: ColumnMapping,
+): ImportRemark[] {
+  const usedIndexes = Object.values(columns);
+  return listNoteColumns(table.headers)
+    .filter(index => !usedIndexes.includes(index))
+    .filter(index => table.rows.some(({ cells }) => cells[index]))
+    .map(index => ({
+      source: `Column: ${getColumnName(table, index)}`,
+      reason: "A text column isn't imported. Only one can be the note",
+    }));
 }
 
 /** Works out what importing `table` would add to `data`, or what the user must first decide. */
@@ -120,5 +141,8 @@ export async function planExpenseImport(
     return { status: 'incomplete', questions, instruction };
   }
   const additions = { expenses, expenseCategories };
+  if (expenses.length > 0) {
+    report.adjusted.push(...listOmittedNoteColumns(table, columns));
+  }
   return { status: 'ready', questions, additions, report };
 }

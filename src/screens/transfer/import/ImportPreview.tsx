@@ -53,7 +53,7 @@ export default function ImportPreview<T>({
         </Section>
       )}
       <RemarkSection title="Skipped" remarks={skipped} />
-      <RemarkSection title="Imported with a change" remarks={adjusted} />
+      <RemarkSection title="Check before importing" remarks={adjusted} />
     </>
   );
 }
