@@ -103,7 +103,7 @@ test('expenses export for a German spreadsheet, with formulas as text', async ({
   );
 
   expect(content.toString()).toBe(
-    `\ufeffDate;Amount;Category;Note\r\n2027-01-10;45,00;Food;"'=1+1"\r\n`,
+    `\ufeffDate;Amount;Category;Note\r\n2027-01-10;"45,00";Food;"'=1+1"\r\n`,
   );
 });
 
