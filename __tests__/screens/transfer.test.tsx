@@ -65,6 +65,24 @@ describe('importing expenses', () => {
     expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
   });
 
+  it('ends the offer to undo a deletion, which the file could duplicate', async () => {
+    const { user, services } = await renderApp({
+      data: { expenses: [buildExpense({ note: 'Tea' })] },
+      initialTab: 'Expenses',
+    });
+    await user.press(screen.getByRole('button', { name: /^Tea/ }));
+    await user.press(screen.getByRole('button', { name: 'Delete' }));
+    await user.press(screen.getByRole('tab', { name: 'Settings' }));
+    await user.press(screen.getByRole('button', { name: 'Import and export' }));
+    expect(screen.getByText('Undo')).toBeOnTheScreen();
+    services.filePicker.selectFiles(EXPENSES);
+
+    await user.press(screen.getByRole('button', { name: 'Import expenses' }));
+    await advanceTime(0);
+
+    expect(screen.queryByText('Undo')).not.toBeOnTheScreen();
+  });
+
   it('disables Import until every question is answered', async () => {
     const { press, pickFiles } = await openTransfer();
     await pickFiles('Import expenses', {

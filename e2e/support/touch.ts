@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 const FRAME_DURATION_MS = 16;
+const DOUBLE_TAP_INTERVAL_MS = 50;
 const LONG_PRESS_DURATION_MS = 800;
 
 interface DragOptions {
@@ -10,6 +11,15 @@ interface DragOptions {
   stepCount?: number;
   /** How long the finger rests before it moves. */
   holdDurationMs?: number;
+}
+
+/** Returns the centre of `target` once it is visible, stable and not covered. */
+async function getTapPoint(target: Locator) {
+  await target.tap({ trial: true });
+  return target.evaluate(element => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    return { x: x + width / 2, y: y + height / 2 };
+  });
 }
 
 /** Returns a handle whose `isScrolling` is true from a `scroll` event until the next `scrollend`. */
@@ -32,12 +42,7 @@ export async function dragByTouch(
   target: Locator,
   { deltaX = 0, deltaY = 0, stepCount = 12, holdDurationMs = 0 }: DragOptions,
 ): Promise<void> {
-  // A trial tap waits until `target` is visible, stable and not covered.
-  await target.tap({ trial: true });
-  const start = await target.evaluate(element => {
-    const { x, y, width, height } = element.getBoundingClientRect();
-    return { x: x + width / 2, y: y + height / 2 };
-  });
+  const start = await getTapPoint(target);
   const page = target.page();
   const scrollState = await observeScrolling(page);
   const session = await page.context().newCDPSession(page);
@@ -62,6 +67,15 @@ export async function dragByTouch(
   });
   await session.detach();
   await page.waitForFunction(state => !state.isScrolling, scrollState);
+}
+
+/** Taps the centre of `target` twice, whatever is there by the second tap. */
+export async function tapTwice(target: Locator): Promise<void> {
+  const { x, y } = await getTapPoint(target);
+  const page = target.page();
+  await page.touchscreen.tap(x, y);
+  await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+  await page.touchscreen.tap(x, y);
 }
 
 export function pressAndHold(target: Locator): Promise<void> {

@@ -138,6 +138,20 @@ describe('categories', () => {
     );
   });
 
+  it('ends the offer to undo a deletion before it deletes the emptied category', async () => {
+    const { user, pressButtons } = await renderExpenses({
+      expenses: [buildExpense({ note: 'Tea' })],
+    });
+    await pressButtons('Tea, Food, $45.00', 'Delete');
+    await user.press(screen.getByRole('tab', { name: 'Settings' }));
+    await pressButtons('Expense categories', 'Food');
+    expect(getButton('Undo')).toBeOnTheScreen();
+
+    await pressButtons('Delete');
+
+    expect(screen.queryByText('Undo')).not.toBeOnTheScreen();
+  });
+
   it('offers the tenth and later ones behind a chip', async () => {
     const { pressButtons } = await renderExpenses({
       expenseCategories: [...'ABCDEFGHIJK'].map(name =>

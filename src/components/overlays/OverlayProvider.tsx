@@ -5,9 +5,10 @@ import Dialog from './Dialog';
 import { OverlayContext, SheetEntryContext } from './OverlayContext';
 import { createOverlayStore } from './overlayStore';
 import ToastLayer from './ToastLayer';
+import TouchShield from './TouchShield';
 
 /**
- * Stacks sheets, the dialog and toasts above `children`, in that order.
+ * Stacks sheets, the dialog, toasts and the touch shield above `children`, in that order.
  * All share the app's window: a native Modal would hide the layers above it.
  */
 export default function OverlayProvider({
@@ -39,6 +40,7 @@ export default function OverlayProvider({
         <Dialog key={dialog.id} options={dialog} onAnswer={dialog.answer} />
       )}
       <ToastLayer isAboveSheet={hasSheet} hasDock={hasDock} />
+      <TouchShield />
     </OverlayContext>
   );
 }

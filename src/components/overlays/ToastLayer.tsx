@@ -20,7 +20,7 @@ interface ToastLayerProps {
 
 /** Shows toasts at the bottom, clear of the dock, or at the top while a sheet or the keyboard occupies the bottom. */
 export default function ToastLayer({ isAboveSheet, hasDock }: ToastLayerProps) {
-  const { messageToast, undoToast, dismissMessageToast, actions } =
+  const { messageToast, undoToast, dismissMessageToast, runUndo, actions } =
     useStore(useOverlayStore());
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const { top } = useSafeAreaInsets();
@@ -29,11 +29,6 @@ export default function ToastLayer({ isAboveSheet, hasDock }: ToastLayerProps) {
     isAboveSheet || isKeyboardVisible
       ? { top: top + spacing.sm }
       : { bottom: hasDock ? dockClearance : bottomClearance };
-
-  function undoAll() {
-    actions.dismissUndoToast();
-    undoToast?.undoActions.forEach(undo => undo());
-  }
 
   return (
     <Stack style={position}>
@@ -54,7 +49,7 @@ export default function ToastLayer({ isAboveSheet, hasDock }: ToastLayerProps) {
           message={undoToast.message}
           durationMs={UNDO_DURATION_MS}
           onTimeout={actions.dismissUndoToast}
-          onUndo={undoAll}
+          onUndo={runUndo}
         />
       )}
     </Stack>

@@ -22,9 +22,9 @@ interface UndoOptions {
 }
 
 export interface OverlayActions {
-  /** Presents `sheet`, an element that renders a `Sheet`, above any open sheet. */
+  /** Presents `sheet`, an element that renders a `Sheet`, above any open sheet. Does nothing if one of its type is open. */
   openSheet: (sheet: ReactElement) => void;
-  /** Resolves to true if the user confirms. */
+  /** Resolves to true if the user confirms, and to false at once if a dialog with this title is open. */
   showDialog: (options: DialogOptions) => Promise<boolean>;
   showToast: (message: string) => void;
   showErrorToast: (message: string) => void;
@@ -52,65 +52,99 @@ interface OverlayState {
     groupKey: string;
     undoActions: (() => void)[];
   } | null;
+  /** Each increment raises the `TouchShield`. */
+  shieldRequestCount: number;
   actions: OverlayActions;
   closeSheet: (sheetId: string) => void;
   /** Unmounts a sheet after its closing animation. */
   removeSheet: (sheetId: string) => void;
   dismissMessageToast: () => void;
+  runUndo: () => void;
 }
 
 export type OverlayStore = StoreApi<OverlayState>;
 
-function createActions({ setState }: OverlayStore): OverlayActions {
+/** Applies `changes`, which replace the controls under the user's finger. */
+function setShieldedState(
+  { setState }: OverlayStore,
+  changes: Partial<OverlayState>,
+) {
+  setState(({ shieldRequestCount }) => ({
+    ...changes,
+    shieldRequestCount: shieldRequestCount + 1,
+  }));
+}
+
+// While JavaScript is busy, a control can be pressed twice before the shield is mounted.
+// `openSheet` and `showDialog` therefore also ignore a repeated request.
+function createActions(store: OverlayStore): OverlayActions {
+  const { getState, setState } = store;
   return {
-    openSheet: element =>
-      setState(({ sheets }) => ({
-        sheets: [...sheets, { id: createId(), element, isClosing: false }],
-      })),
+    openSheet: element => {
+      const { sheets } = getState();
+      const isOpen = sheets.some(
+        sheet => !sheet.isClosing && sheet.element.type === element.type,
+      );
+      if (!isOpen) {
+        const sheet = { id: createId(), element, isClosing: false };
+        setShieldedState(store, { sheets: [...sheets, sheet] });
+      }
+    },
     showDialog: options =>
       new Promise(resolve => {
         const id = createId();
         function answer(isConfirmed: boolean) {
-          setState(({ dialogs }) => ({ dialogs: removeRecord(dialogs, id) }));
+          const dialogs = removeRecord(getState().dialogs, id);
+          setShieldedState(store, { dialogs });
           resolve(isConfirmed);
         }
-        setState(({ dialogs }) => ({
-          dialogs: [...dialogs, { ...options, id, answer }],
-        }));
+        const { dialogs } = getState();
+        if (dialogs.some(({ title }) => title === options.title)) {
+          resolve(false);
+        } else {
+          const dialog = { ...options, id, answer };
+          setShieldedState(store, { dialogs: [...dialogs, dialog] });
+        }
       }),
     showToast: message =>
       setState({ messageToast: { id: createId(), message, isError: false } }),
     showErrorToast: message =>
       setState({ messageToast: { id: createId(), message, isError: true } }),
-    showUndoToast: ({ groupKey, formatMessage, undo }) =>
-      setState(({ undoToast }) => {
-        const earlierActions =
-          undoToast?.groupKey === groupKey ? undoToast.undoActions : [];
-        const undoActions = [undo, ...earlierActions];
-        const message = formatMessage(undoActions.length);
-        return {
-          undoToast: { id: createId(), message, groupKey, undoActions },
-        };
-      }),
+    showUndoToast: ({ groupKey, formatMessage, undo }) => {
+      const { undoToast } = getState();
+      const earlierActions =
+        undoToast?.groupKey === groupKey ? undoToast.undoActions : [];
+      const undoActions = [undo, ...earlierActions];
+      const message = formatMessage(undoActions.length);
+      setShieldedState(store, {
+        undoToast: { id: createId(), message, groupKey, undoActions },
+      });
+    },
     dismissUndoToast: () => setState({ undoToast: null }),
   };
 }
 
 export function createOverlayStore(): OverlayStore {
-  return createStore<OverlayState>((setState, _getState, store) => ({
+  return createStore<OverlayState>((setState, getState, store) => ({
     sheets: [],
     dialogs: [],
     messageToast: null,
     undoToast: null,
+    shieldRequestCount: 0,
     actions: createActions(store),
     closeSheet: sheetId =>
-      setState(({ sheets }) => ({
-        sheets: sheets.map(sheet =>
+      setShieldedState(store, {
+        sheets: getState().sheets.map(sheet =>
           sheet.id === sheetId ? { ...sheet, isClosing: true } : sheet,
         ),
-      })),
+      }),
     removeSheet: sheetId =>
       setState(({ sheets }) => ({ sheets: removeRecord(sheets, sheetId) })),
     dismissMessageToast: () => setState({ messageToast: null }),
+    runUndo: () => {
+      const { undoToast } = getState();
+      setShieldedState(store, { undoToast: null });
+      undoToast?.undoActions.forEach(undo => undo());
+    },
   }));
 }

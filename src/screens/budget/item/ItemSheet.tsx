@@ -14,6 +14,7 @@ import { useStoreApi } from '../../../context/StoreContext';
 import { getItemTextError } from '../../../domain/budget/itemForm';
 import type { BudgetItem } from '../../../domain/budget/schemas';
 import { useLayout } from '../../../theme/useLayout';
+import { findRecord } from '../../../utils/records';
 import { formatCount } from '../../../utils/text';
 import CategoryField from './CategoryField';
 import ItemAmountFields from './ItemAmountFields';
@@ -47,7 +48,10 @@ export default function ItemSheet(options: ItemFormOptions) {
   }
 
   function removeItem(removedItem: BudgetItem) {
-    const { removeBudgetItem, saveBudgetItem } = store.getState();
+    const { budgetItems, removeBudgetItem, saveBudgetItem } = store.getState();
+    if (!findRecord(budgetItems, removedItem.id)) {
+      return;
+    }
     closeSheet();
     removeBudgetItem(removedItem.id);
     showUndoToast({

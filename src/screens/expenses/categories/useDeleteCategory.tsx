@@ -10,10 +10,12 @@ import MoveExpensesSheet from './MoveExpensesSheet';
 /** Returns a function that confirms deleting a category, or asks where to move its expenses. */
 export function useDeleteCategory() {
   const store = useStoreApi();
-  const { openSheet, showDialog } = useOverlays();
+  const { openSheet, showDialog, dismissUndoToast } = useOverlays();
   const closeSheet = useCloseSheet();
 
   return async function deleteCategory({ id, name }: ExpenseCategory) {
+    // Undo could return an expense to the category after its expenses are counted.
+    dismissUndoToast();
     const state = store.getState();
     const countRecords = (records: readonly { categoryId: string | null }[]) =>
       records.filter(({ categoryId }) => categoryId === id).length;

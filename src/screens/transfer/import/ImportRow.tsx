@@ -22,7 +22,7 @@ export default function ImportRow({
   PreviewSheet,
 }: ImportRowProps) {
   const { filePicker } = useServices();
-  const { openSheet, showErrorToast } = useOverlays();
+  const { openSheet, showErrorToast, dismissUndoToast } = useOverlays();
   const isStorageReady = useAppStore(state => state.storageStatus === 'ready');
   const { startTask } = useExclusiveTask<'pick'>();
 
@@ -30,6 +30,8 @@ export default function ImportRow({
     try {
       const files = await filePicker.pickFiles({ allowMultiple });
       if (files.length > 0) {
+        // Undo could restore a record that the file adds as well.
+        dismissUndoToast();
         openSheet(<PreviewSheet files={files} onChooseAgain={chooseFiles} />);
       }
     } catch {
