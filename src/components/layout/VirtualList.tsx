@@ -6,9 +6,6 @@ import {
 import type { Ref } from 'react';
 import VirtualListCell from './VirtualListCell';
 
-/** Opening, searching or sorting renders every mounted row, so few are mounted beyond the viewport. */
-const DRAW_DISTANCE = 160;
-
 interface VirtualListProps<Item> extends Omit<
   FlashListProps<Item>,
   'CellRendererComponent'
@@ -18,11 +15,5 @@ interface VirtualListProps<Item> extends Omit<
 
 /** A FlashList whose `data` can shrink at any time. */
 export default function VirtualList<Item>(props: VirtualListProps<Item>) {
-  return (
-    <FlashList
-      drawDistance={DRAW_DISTANCE}
-      {...props}
-      CellRendererComponent={VirtualListCell}
-    />
-  );
+  return <FlashList {...props} CellRendererComponent={VirtualListCell} />;
 }

@@ -23,6 +23,8 @@ import { useTableLayout } from './useTableLayout';
 
 // Sorting must not make the list follow a row to its new index.
 const FIXED_SCROLL_OFFSET = { disabled: true };
+/** Rows this far outside the viewport are rendered too, again on each change of sort order. */
+const DRAW_DISTANCE = 160;
 
 interface BudgetListProps {
   projectId: string;
@@ -90,6 +92,7 @@ export default function BudgetList({
         )
       }
       contentContainerStyle={{ paddingBottom: bottomPadding }}
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
     />
   );

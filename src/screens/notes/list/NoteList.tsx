@@ -14,6 +14,8 @@ import NoteTile from './NoteTile';
 
 /** FlashList would otherwise follow the first visible note when the order or the results change. */
 const FIXED_SCROLL_OFFSET = { disabled: true };
+/** Each keystroke of a search renders all mounted cards, so only about one row is mounted beyond the viewport. */
+const DRAW_DISTANCE = 160;
 
 interface NoteListProps {
   notes: readonly Note[];
@@ -68,6 +70,7 @@ function NoteList({ notes, filter, terms }: NoteListProps) {
         data={notes}
         renderItem={renderNote}
         keyExtractor={note => note.id}
+        drawDistance={DRAW_DISTANCE}
         masonry={isGrid}
         numColumns={isGrid ? 2 : 1}
         maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}

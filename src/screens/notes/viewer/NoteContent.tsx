@@ -15,6 +15,8 @@ import { useNoteDocument } from './useNoteDocument';
 
 /** Rows are short. At FlashList's default of two for each pass, the first screen takes about ten layout passes. */
 const FIRST_RENDER = { initialDrawBatchSize: 16 };
+/** Opening a note also renders the rows within this distance of the viewport. */
+const DRAW_DISTANCE = 160;
 
 interface NoteContentProps {
   note: Note;
@@ -36,6 +38,7 @@ export default function NoteContent({ note, onEdit }: NoteContentProps) {
       <VirtualList
         data={document.rows}
         getItemType={getRowType}
+        drawDistance={DRAW_DISTANCE}
         overrideProps={FIRST_RENDER}
         renderItem={({ item }) => (
           <DocumentRow
