@@ -6,6 +6,12 @@ import {
 import type { Ref } from 'react';
 import VirtualListCell from './VirtualListCell';
 
+/**
+ * For `maintainVisibleContentPosition`. By default FlashList follows the first visible row, which
+ * would scroll the list on sorting and leave a row that is added at the top out of view.
+ */
+export const FIXED_SCROLL_OFFSET = { disabled: true };
+
 interface VirtualListProps<Item> extends Omit<
   FlashListProps<Item>,
   'CellRendererComponent'

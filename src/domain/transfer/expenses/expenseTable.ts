@@ -4,7 +4,7 @@ import { ImportRejection } from '../importRejection';
 import { findMostCommon } from '../mostCommon';
 import { isAmountText } from './amountCells';
 import { isDateText, matchColumns, type ColumnMapping } from './columnMatching';
-import { countNamedFields } from './headerNames';
+import { countNamedFields, MIN_COLUMN_COUNT } from './headerNames';
 import { findSkippedSections } from './sections';
 
 export interface ExpenseTable {
@@ -22,7 +22,6 @@ export interface ExpenseTable {
 }
 
 const HEADER_SEARCH_ROW_COUNT = 40;
-const MIN_COLUMN_COUNT = 2;
 const EXAMPLE_COUNT = 2;
 
 function isDataRow({ cells }: CsvRow): boolean {

@@ -1,5 +1,7 @@
 import { foldWords, HEADER_NAMES, isAccountHeader } from './columnVocabulary';
 
+/** A table needs a date column and an amount column. */
+export const MIN_COLUMN_COUNT = 2;
 const MAX_HEADER_LENGTH = 80;
 
 export function foldHeaders(headers: readonly string[]): string[] {

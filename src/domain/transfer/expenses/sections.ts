@@ -1,8 +1,7 @@
 import type { CsvRow } from '../csv/readCsv';
 import { foldWords, getRowKind, isIncomeTitle } from './columnVocabulary';
-import { countNamedFields } from './headerNames';
+import { countNamedFields, MIN_COLUMN_COUNT } from './headerNames';
 
-const MIN_NAMED_FIELD_COUNT = 2;
 const INCOME_SECTION_REASON =
   'Below a title that says income. Remove that title if these are expenses';
 const OTHER_COLUMNS_REASON =
@@ -32,7 +31,7 @@ export function findSkippedSections(
         isIncomeTitle(title) || (isIncome && getRowKind(title) !== 'spending');
     } else if (
       index > headerIndex &&
-      countNamedFields(cells) >= MIN_NAMED_FIELD_COUNT
+      countNamedFields(cells) >= MIN_COLUMN_COUNT
     ) {
       hasOtherColumns = getHeaderKey(cells) !== headerKey;
     }

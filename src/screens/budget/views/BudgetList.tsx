@@ -1,6 +1,8 @@
 import { useMemo, useState, type PropsWithChildren } from 'react';
 import styled from 'styled-components/native';
-import VirtualList from '../../../components/layout/VirtualList';
+import VirtualList, {
+  FIXED_SCROLL_OFFSET,
+} from '../../../components/layout/VirtualList';
 import {
   DEFAULT_SORT_ORDER,
   getNextSortOrder,
@@ -21,8 +23,6 @@ import { useBudgetRows, type ViewMode, type ViewRow } from './useBudgetRows';
 import { useRevealedView } from './useRevealedView';
 import { useTableLayout } from './useTableLayout';
 
-// Sorting must not make the list follow a row to its new index.
-const FIXED_SCROLL_OFFSET = { disabled: true };
 /** Rows this far outside the viewport are rendered too, again on each change of sort order. */
 const DRAW_DISTANCE = 160;
 

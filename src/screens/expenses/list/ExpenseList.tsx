@@ -1,6 +1,8 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import VirtualList from '../../../components/layout/VirtualList';
+import VirtualList, {
+  FIXED_SCROLL_OFFSET,
+} from '../../../components/layout/VirtualList';
 import {
   listDayEntries,
   type DayEntry,
@@ -18,8 +20,6 @@ const PAGE_ENTRY_COUNT = 200;
 /** Every row within this distance of the viewport renders again when the month or query changes. */
 const DRAW_DISTANCE = 120;
 const END_REACHED_SCREEN_COUNT = 3;
-/** A row that is added at the top must appear, not stay above the viewport. */
-const KEEP_SCROLL_OFFSET = { disabled: true };
 
 /** The header is an entry: FlashList would fill the height of a `ListHeaderComponent` with unseen rows. */
 const HEADER_ENTRY = { kind: 'header' } as const;
@@ -118,7 +118,7 @@ export default function ExpenseList({
       getItemType={getEntryKind}
       drawDistance={DRAW_DISTANCE}
       ListFooterComponent={footer}
-      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
       onScroll={() => setOpenId(null)}
       onEndReached={extendEntries}
       onEndReachedThreshold={END_REACHED_SCREEN_COUNT}

@@ -2,7 +2,9 @@ import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, useLayoutEffect, useRef } from 'react';
 import styled from 'styled-components/native';
 import AppText from '../../../components/display/AppText';
-import VirtualList from '../../../components/layout/VirtualList';
+import VirtualList, {
+  FIXED_SCROLL_OFFSET,
+} from '../../../components/layout/VirtualList';
 import { useAppStore } from '../../../context/StoreContext';
 import type { NoteFilter } from '../../../domain/notes/noteList';
 import type { Note } from '../../../domain/notes/schemas';
@@ -12,8 +14,6 @@ import { formatCount } from '../../../utils/text';
 import NoteCompactRow from './NoteCompactRow';
 import NoteTile from './NoteTile';
 
-/** FlashList would otherwise follow the first visible note when the order or the results change. */
-const FIXED_SCROLL_OFFSET = { disabled: true };
 /** Each keystroke of a search renders all mounted cards, so only about one row is mounted beyond the viewport. */
 const DRAW_DISTANCE = 160;
 
