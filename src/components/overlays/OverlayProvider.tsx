@@ -5,10 +5,10 @@ import Dialog from './Dialog';
 import { OverlayContext, SheetEntryContext } from './OverlayContext';
 import { createOverlayStore } from './overlayStore';
 import ToastLayer from './ToastLayer';
-import TouchShield from './TouchShield';
+import TouchBlocker from './TouchBlocker';
 
 /**
- * Stacks sheets, the dialog, toasts and the touch shield above `children`, in that order.
+ * Stacks sheets, the dialog, toasts and the touch blocker above `children`, in that order.
  * All share the app's window: a native Modal would hide the layers above it.
  */
 export default function OverlayProvider({
@@ -40,7 +40,7 @@ export default function OverlayProvider({
         <Dialog key={dialog.id} options={dialog} onAnswer={dialog.answer} />
       )}
       <ToastLayer isAboveSheet={hasSheet} hasDock={hasDock} />
-      <TouchShield />
+      <TouchBlocker />
     </OverlayContext>
   );
 }

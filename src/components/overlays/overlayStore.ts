@@ -52,8 +52,8 @@ interface OverlayState {
     groupKey: string;
     undoActions: (() => void)[];
   } | null;
-  /** Each increment raises the `TouchShield`. */
-  shieldRequestCount: number;
+  /** Each increment activates the `TouchBlocker`. */
+  touchBlockRequestCount: number;
   actions: OverlayActions;
   closeSheet: (sheetId: string) => void;
   /** Unmounts a sheet after its closing animation. */
@@ -65,17 +65,17 @@ interface OverlayState {
 export type OverlayStore = StoreApi<OverlayState>;
 
 /** Applies `changes`, which replace the controls under the user's finger. */
-function setShieldedState(
+function setStateAndBlockTouches(
   { setState }: OverlayStore,
   changes: Partial<OverlayState>,
 ) {
-  setState(({ shieldRequestCount }) => ({
+  setState(({ touchBlockRequestCount }) => ({
     ...changes,
-    shieldRequestCount: shieldRequestCount + 1,
+    touchBlockRequestCount: touchBlockRequestCount + 1,
   }));
 }
 
-// While JavaScript is busy, a control can be pressed twice before the shield is mounted.
+// While JavaScript is busy, a control can be pressed twice before the touch blocker is mounted.
 // `openSheet` and `showDialog` therefore also ignore a repeated request.
 function createActions(store: OverlayStore): OverlayActions {
   const { getState, setState } = store;
@@ -87,7 +87,7 @@ function createActions(store: OverlayStore): OverlayActions {
       );
       if (!isOpen) {
         const sheet = { id: createId(), element, isClosing: false };
-        setShieldedState(store, { sheets: [...sheets, sheet] });
+        setStateAndBlockTouches(store, { sheets: [...sheets, sheet] });
       }
     },
     showDialog: options =>
@@ -95,7 +95,7 @@ function createActions(store: OverlayStore): OverlayActions {
         const id = createId();
         function answer(isConfirmed: boolean) {
           const dialogs = removeRecord(getState().dialogs, id);
-          setShieldedState(store, { dialogs });
+          setStateAndBlockTouches(store, { dialogs });
           resolve(isConfirmed);
         }
         const { dialogs } = getState();
@@ -103,7 +103,7 @@ function createActions(store: OverlayStore): OverlayActions {
           resolve(false);
         } else {
           const dialog = { ...options, id, answer };
-          setShieldedState(store, { dialogs: [...dialogs, dialog] });
+          setStateAndBlockTouches(store, { dialogs: [...dialogs, dialog] });
         }
       }),
     showToast: message =>
@@ -116,7 +116,7 @@ function createActions(store: OverlayStore): OverlayActions {
         undoToast?.groupKey === groupKey ? undoToast.undoActions : [];
       const undoActions = [undo, ...earlierActions];
       const message = formatMessage(undoActions.length);
-      setShieldedState(store, {
+      setStateAndBlockTouches(store, {
         undoToast: { id: createId(), message, groupKey, undoActions },
       });
     },
@@ -130,10 +130,10 @@ export function createOverlayStore(): OverlayStore {
     dialogs: [],
     messageToast: null,
     undoToast: null,
-    shieldRequestCount: 0,
+    touchBlockRequestCount: 0,
     actions: createActions(store),
     closeSheet: sheetId =>
-      setShieldedState(store, {
+      setStateAndBlockTouches(store, {
         sheets: getState().sheets.map(sheet =>
           sheet.id === sheetId ? { ...sheet, isClosing: true } : sheet,
         ),
@@ -143,7 +143,7 @@ export function createOverlayStore(): OverlayStore {
     dismissMessageToast: () => setState({ messageToast: null }),
     runUndo: () => {
       const { undoToast } = getState();
-      setShieldedState(store, { undoToast: null });
+      setStateAndBlockTouches(store, { undoToast: null });
       undoToast?.undoActions.forEach(undo => undo());
     },
   }));

@@ -4,16 +4,16 @@ import { useStore } from 'zustand';
 import { useOverlayStore } from './OverlayContext';
 
 /** Covers the second tap of a slow double tap, and the opening animation of a sheet. */
-const SHIELD_DURATION_MS = 400;
+const BLOCK_DURATION_MS = 400;
 
 /**
  * Absorbs touches briefly after a sheet, a dialog or Undo has put another control under the
  * finger. The second tap of a double tap would otherwise operate that control.
  */
-export default function TouchShield() {
+export default function TouchBlocker() {
   const requestCount = useStore(
     useOverlayStore(),
-    state => state.shieldRequestCount,
+    state => state.touchBlockRequestCount,
   );
   const [expiredCount, setExpiredCount] = useState(requestCount);
   const isActive = requestCount !== expiredCount;
@@ -24,15 +24,15 @@ export default function TouchShield() {
     }
     const timer = setTimeout(
       () => setExpiredCount(requestCount),
-      SHIELD_DURATION_MS,
+      BLOCK_DURATION_MS,
     );
     return () => clearTimeout(timer);
   }, [isActive, requestCount]);
 
-  return isActive ? <Shield aria-hidden collapsable={false} /> : null;
+  return isActive ? <Layer aria-hidden collapsable={false} /> : null;
 }
 
-const Shield = styled.View`
+const Layer = styled.View`
   position: absolute;
   inset: 0;
 `;
